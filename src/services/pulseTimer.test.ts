@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createManualClock } from '../../dev/fakes/manualClock';
 import { cadenceQuick } from '../domain/cadence';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { COUNTER_MODELS, simulateStepCounter } from '../../../dev/simulateStepCounter';
 import { measureCadence } from './stage';
