@@ -25,3 +25,17 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
       Math.sin(((to.longitude - from.longitude) * radiansPerDegree) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** Returns the position at `ratio` (0 to 1) of the way between two nearby positions. */
+export function interpolateCoordinates(
+  from: Coordinates,
+  to: Coordinates,
+  ratio: number,
+): Coordinates {
+  // The modulo takes the short way across the antimeridian.
+  const longitudeChange = ((to.longitude - from.longitude + 540) % 360) - 180;
+  return {
+    latitude: from.latitude + ratio * (to.latitude - from.latitude),
+    longitude: from.longitude + ratio * longitudeChange,
+  };
+}
