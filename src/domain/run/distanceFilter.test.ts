@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { generateTrack, MOVING_SCENARIOS } from '../../../benchmarks/tracks/syntheticTrack';
 import { measureDistanceM } from '../../../benchmarks/tracks/trackFile';

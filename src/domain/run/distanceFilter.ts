@@ -89,8 +89,8 @@ function getReportedSpeedMps(fix: Fix): number | null {
 
 /** A runner's speed changes slowly, so the change between consecutive steps is mostly noise. */
 function sampleNoise(filter: DistanceFilter, speedMps: number, durationS: number): DistanceFilter {
-  const rawStep = { speedMps, durationS };
-  if (!filter.rawStep || durationS > MAX_FIX_GAP_S) return { ...filter, rawStep };
+  const rawStep = durationS > MAX_FIX_GAP_S ? null : { speedMps, durationS };
+  if (!filter.rawStep || !rawStep) return { ...filter, rawStep };
   const changeMps = Math.abs(speedMps - filter.rawStep.speedMps);
   const sampleM = changeMps / Math.sqrt(1 / durationS + 1 / filter.rawStep.durationS);
   const noiseSamplesM = [...filter.noiseSamplesM.slice(1 - NOISE_SAMPLE_COUNT), sampleM];
@@ -149,7 +149,7 @@ function measureChord(
   } else if (calculateDistanceM(restPosition, fix) > getRestRadiusM(noiseM)) {
     distanceM = calculateDistanceM(restPosition, fix);
     restPosition = null;
-  } else {
+  } else if (speedMps < MIN_POSITION_SPEED_MPS) {
     const driftRatio = durationS / REST_DRIFT_TIME_CONSTANT_S;
     restPosition = interpolateCoordinates(restPosition, fix, driftRatio);
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createStraightTrack, removeFixes, type Leg } from '../../../dev/fakes/straightTrack';
 import type { TrackPoint } from '../session';
