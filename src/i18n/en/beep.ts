@@ -1,0 +1,1 @@
+export const beep = {} as const;
