@@ -1,0 +1,5 @@
+export type BackupFileService = object;
+
+export function createBackupFileService(): BackupFileService {
+  return {};
+}

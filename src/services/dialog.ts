@@ -1,0 +1,32 @@
+import { Alert } from 'react-native';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface DialogService {
+  /** Asks before a destructive action. Dismissing the dialog resolves to false. */
+  confirm(confirmation: Confirmation): Promise<boolean>;
+  alert(content: { title: string; message: string; closeLabel: string }): void;
+}
+
+export function createDialogService(): DialogService {
+  return {
+    confirm: ({ title, message, confirmLabel, cancelLabel }) =>
+      new Promise((resolve) => {
+        Alert.alert(
+          title,
+          message,
+          [
+            { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+            { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+          ],
+          { cancelable: true, onDismiss: () => resolve(false) },
+        );
+      }),
+    alert: ({ title, message, closeLabel }) => Alert.alert(title, message, [{ text: closeLabel }]),
+  };
+}

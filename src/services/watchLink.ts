@@ -1,0 +1,5 @@
+export type WatchServices = object;
+
+export function createWatchServices(): WatchServices {
+  return {};
+}
