@@ -1,0 +1,3 @@
+export function AnalysisScreen(): null {
+  return null;
+}

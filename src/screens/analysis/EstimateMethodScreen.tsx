@@ -1,0 +1,3 @@
+export function EstimateMethodScreen(): null {
+  return null;
+}

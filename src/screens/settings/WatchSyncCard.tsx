@@ -1,0 +1,3 @@
+export function WatchSyncCard(): null {
+  return null;
+}

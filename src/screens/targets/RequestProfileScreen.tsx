@@ -1,0 +1,3 @@
+export function RequestProfileScreen(): null {
+  return null;
+}

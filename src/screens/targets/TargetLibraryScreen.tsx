@@ -1,0 +1,3 @@
+export function TargetLibraryScreen(): null {
+  return null;
+}

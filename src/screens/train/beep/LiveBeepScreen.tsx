@@ -1,0 +1,3 @@
+export function LiveBeepScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RhythmSetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TestSetupScreen(): null {
+  return null;
+}

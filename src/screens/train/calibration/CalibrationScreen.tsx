@@ -1,0 +1,3 @@
+export function CalibrationScreen(): null {
+  return null;
+}

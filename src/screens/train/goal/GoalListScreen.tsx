@@ -1,0 +1,3 @@
+export function GoalListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextWorkoutCard(): null {
+  return null;
+}

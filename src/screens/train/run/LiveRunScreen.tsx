@@ -1,0 +1,3 @@
+export function LiveRunScreen(): null {
+  return null;
+}

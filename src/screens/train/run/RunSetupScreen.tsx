@@ -1,0 +1,3 @@
+export function RunSetupScreen(): null {
+  return null;
+}
