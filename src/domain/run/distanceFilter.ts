@@ -149,7 +149,8 @@ function measureChord(
   } else if (calculateDistanceM(restPosition, fix) > getRestRadiusM(noiseM)) {
     distanceM = calculateDistanceM(restPosition, fix);
     restPosition = null;
-  } else if (speedMps < MIN_POSITION_SPEED_MPS) {
+  } else if (speedMps < MIN_POSITION_SPEED_MPS + noiseM) {
+    // The rest position follows slow drift, so that drift never leaves the radius.
     const driftRatio = durationS / REST_DRIFT_TIME_CONSTANT_S;
     restPosition = interpolateCoordinates(restPosition, fix, driftRatio);
   }
