@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { TouchableCard } from '../../../components/Card';
+import { EVIDENCE_STYLES } from '../../../components/evidence';
+import { IconTile } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { getCalendarDate, type CalendarDate } from '../../../domain/calendar';
+import type { HistoryFilter } from '../../../domain/history';
+import type { Session } from '../../../domain/session';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { joinFacts } from '../../../i18n/joinFacts';
+import { spacing } from '../../../theme/tokens';
+import { useOpenSession } from '../useOpenSession';
+import { describeSession } from './describeSession';
+
+interface SessionRowProps {
+  session: Session;
+  filter: HistoryFilter;
+  today: CalendarDate;
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  filter,
+  today,
+}: SessionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const openSession = useOpenSession();
+  const { icon, tone } = EVIDENCE_STYLES[session.kind];
+  const title = t(`common.evidence.${session.kind}`);
+  const { value, meaning } = describeSession(session, filter, t, formatter);
+  const subtitle = joinFacts([
+    formatter.formatDay(getCalendarDate(session.startedAt), today),
+    session.interrupted && t('common.summary.interrupted'),
+    meaning,
+    session.device === 'watch' && t('common.device.watch'),
+  ]);
+  return (
+    <TouchableCard
+      label={joinFacts([title, value, subtitle])}
+      onPress={() => openSession(session.id)}
+      style={styles.card}
+    >
+      <IconTile name={icon} tone={tone} />
+      <View style={styles.text}>
+        <Row isSpread style={styles.titleRow}>
+          <AppText variant="headline">{title}</AppText>
+          <AppText variant="metricSmall">{value}</AppText>
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      </View>
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.md },
+  text: { flex: 1 },
+  titleRow: { rowGap: 0 },
+});
