@@ -1,4 +1,162 @@
 import type { guide as english } from '../en/guide';
 import type { Translation } from '../translation';
 
-export const guide: Translation<typeof english> = {};
+export const guide: Translation<typeof english> = {
+  cadenceUnit: 'pasos/min',
+  description: {
+    quick: 'Guía rápida · ritmo previsto aproximado',
+    personal: 'Guía personal · ritmo previsto',
+  },
+  status: {
+    off: 'Guía háptica apagada',
+    failed: 'La vibración ha fallado',
+    unsupported: 'Guía háptica no disponible',
+    noTarget: 'Pulsos en pausa',
+    uncalibrated: 'Aún sin calibrar',
+    outsideCalibration: 'Fuera de la calibración.',
+  },
+  unsupportedReason: 'No notaste los pulsos de prueba. Repite la prueba en Ajustes.',
+  coveredRange: 'Los pulsos vuelven a {{range}}.',
+  calibrateLater: 'Calibra tras esta sesión.',
+  useQuick: 'Usar guía rápida',
+  screenOn: 'La pantalla sigue encendida para poder vibrar.',
+  lock: {
+    action: 'Modo bolsillo',
+    title: 'Modo bolsillo activado',
+    message: 'Los toques se ignoran. Deja la pantalla encendida para notar el ritmo previsto.',
+    unlock: 'Mantén para salir',
+  },
+  picker: {
+    title: 'Guía háptica · ritmo previsto',
+    off: 'No',
+    quick: 'Rápida',
+    personal: 'Personal',
+    explanation: {
+      quick: 'Un pulso por paso, a un ritmo aproximado para la velocidad objetivo.',
+      personal: 'Un pulso por paso, según tu calibración a {{range}}.',
+    },
+    outsideCalibration: 'Tu calibración cubre {{range}}, así que no habrá pulsos a esta velocidad.',
+    uncalibrated: 'La guía personal necesita tu propia cadencia. Son unos minutos.',
+    calibrate: 'Calibrar ahora',
+  },
+  check: {
+    unknown: {
+      title: 'Comprueba la vibración',
+      message: 'Sujeta el teléfono: deberías notar cuatro pulsos.',
+    },
+    asking: { title: '¿Has notado los pulsos?', message: 'Han sido cuatro seguidos.' },
+    confirmed: {
+      title: 'La vibración funciona',
+      message: 'Notaste los pulsos de prueba en este teléfono.',
+    },
+    unsupported: {
+      title: 'Guía háptica no disponible',
+      message:
+        'No notaste los pulsos. Activa la vibración, desactiva el ahorro de batería y repite la prueba.',
+    },
+    play: 'Probar los pulsos',
+    yes: 'Sí, los noto',
+    no: 'No los noto',
+  },
+  calibration: {
+    title: 'Calibración',
+    speeds: {
+      heading: 'Descubre tu cadencia',
+      introduction:
+        'Calienta y corre 30 segundos a cada velocidad, en llano o en cinta. Descansa entre una y otra.',
+      current: 'Tu calibración actual',
+      title: 'Velocidades',
+      label: 'Velocidad {{number}}',
+      add: 'Añadir otra',
+      remove: 'Quitar la última',
+      outOfRange: 'Escribe una velocidad de {{min}} a {{max}} {{unit}}.',
+      duplicate: 'Ya tienes esta velocidad. Elige otra.',
+      note: 'La guía personal solo funciona entre tu velocidad más lenta y la más rápida.',
+      permissions:
+        'El acceso al movimiento cuenta tus pasos y la ubicación muestra tu ritmo. Puedes calibrar sin ellos.',
+      next: 'Continuar',
+    },
+    stage: {
+      position: 'Velocidad {{number}} de {{total}}',
+      leadInTitle: '{{seconds}} s para coger velocidad',
+      leadInMessage: 'Tres avisos y el sonido de inicio.',
+      countTitle: '{{seconds}} s a velocidad constante',
+      countMessage: 'Corre con naturalidad hasta el sonido final.',
+      counter: {
+        sensor: {
+          title: 'El teléfono cuenta los pasos',
+          message: 'Llévalo encima, con la pantalla encendida.',
+        },
+        unreliable: {
+          title: 'Cuenta tú también los pasos',
+          message: 'Cuenta los dos pies entre ambos sonidos, por si el teléfono vuelve a fallar.',
+        },
+        denied: {
+          title: 'Cuenta tú los pasos',
+          message: 'No hay acceso al movimiento. Cuenta los dos pies entre ambos sonidos.',
+        },
+        missing: {
+          title: 'Cuenta tú los pasos',
+          message: 'Este teléfono no tiene podómetro. Cuenta los dos pies entre ambos sonidos.',
+        },
+      },
+      interruptedTitle: 'El recuento se ha interrumpido',
+      interruptedMessage:
+        'Deja Turnline abierta, con la pantalla encendida, y repite la velocidad.',
+      soundFailedTitle: 'No se han oído los avisos',
+      soundFailedMessage: 'Guíate por la cuenta atrás de la pantalla y la vibración.',
+      start: 'Empezar',
+      changeSpeeds: 'Cambiar velocidades',
+      finish: 'Terminar con {{total}} velocidades',
+    },
+    live: {
+      leadIn: 'Coge velocidad',
+      counting: 'Mantén la velocidad',
+      countingManually: 'Cuenta tus pasos',
+      reading: 'Leyendo tus pasos',
+      readingHint: 'Ya puedes aflojar.',
+      leadInHint: 'El recuento empieza con el sonido.',
+      countingHint: 'Sigue hasta el sonido final.',
+      pace: 'Ritmo',
+      target: 'Objetivo',
+      noPace: 'Sin ritmo por GPS. Usa una cinta o una pista medida para mantener {{speed}}.',
+      stop: 'Parar',
+    },
+    review: {
+      sensorSource: 'Según tu teléfono',
+      manualSource: 'Según tu recuento',
+      emptySource: 'Escribe abajo tu recuento',
+      sensorFailedTitle: 'El teléfono no ha podido contar bien',
+      sensorFailedMessage: 'Escribe tu recuento, o repite esta velocidad contando los pasos.',
+      stepCount: 'Pasos en 30 segundos',
+      stepCountHint: 'Los dos pies. Si has contado solo uno, multiplica por dos.',
+      invalidStepCount: 'Escribe un número entero de {{min}} a {{max}}.',
+      enterOwn: 'Escribir mi recuento',
+      useSensor: 'Usar el del teléfono',
+      lowTitle: 'Es poco para ir corriendo',
+      lowMessage: 'Comprueba que se han contado los dos pies.',
+      offTargetTitle: 'El GPS ha medido {{pace}}',
+      offTargetMessage: 'El objetivo era {{target}}. Repite esta velocidad para ajustarte más.',
+      redo: 'Repetir',
+      confirm: 'Usar recuento',
+    },
+    result: {
+      heading: 'Tu cadencia',
+      chartLabel: 'Cadencia según la velocidad: {{points}}',
+      chartPoint: '{{cadence}} a {{speed}}',
+      range: 'Cubre {{range}}',
+      redo: 'Repetir {{speed}}',
+      dropTitle: 'Tu cadencia baja al ir más rápido',
+      dropMessage: 'Suele ser un error al contar. Repite una velocidad, o guarda si es correcto.',
+      note: 'Los pulsos marcan un ritmo previsto según estos recuentos y no miden tus pasos. Se pausan fuera de este intervalo.',
+      save: 'Guardar calibración',
+    },
+    leave: {
+      title: '¿Salir de la calibración?',
+      message: 'Se perderán estos recuentos.',
+      messageWithPrevious: 'Se perderán estos recuentos. Tu calibración anterior se conserva.',
+      confirm: 'Salir',
+    },
+    notification: { title: 'Calibrando', body: 'Turnline usa el GPS para mostrar tu ritmo.' },
+  },
+};
