@@ -80,6 +80,8 @@ const MIGRATIONS = [
     sync_state TEXT NOT NULL
   );
 
+  CREATE TABLE received_watch_ids (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+
   CREATE TABLE estimates (
     goal_id TEXT PRIMARY KEY NOT NULL REFERENCES goals (id) ON DELETE CASCADE,
     id TEXT NOT NULL,
