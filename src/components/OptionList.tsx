@@ -8,6 +8,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  figure?: string;
 }
 
 interface OptionListProps<Value> {
@@ -31,6 +32,7 @@ export function OptionList<Value>({
             key={option.label}
             title={option.label}
             subtitle={option.description}
+            value={option.figure}
             role="radio"
             isChecked={isChecked}
             onPress={() => onChange(option.value)}

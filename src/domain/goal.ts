@@ -11,7 +11,7 @@ import {
   type TargetMeaning,
 } from './profile';
 import { exactnessSchema, type Exactness, type Protocol } from './protocol';
-import { compareScores, notationSchema, scoreSchema } from './score';
+import { compareScores, notationSchema, scoreSchema, type Notation, type Score } from './score';
 
 /** The profile as it was when the goal was set. A library update does not change it. */
 const goalSourceSchema = z.object({
@@ -93,4 +93,25 @@ export function hasProfileChanged(goal: Requirement, profile: Profile): boolean 
     compareScores(goal.source.target, getTarget(profile)) !== 0 ||
     goal.rhythmProtocolId !== profile.rhythmProtocolId
   );
+}
+
+/** Returns the notation in which results on `protocol` are usually given. */
+function getUsualNotation(protocol: Protocol): Notation {
+  if (protocol.id.startsWith('pacer')) return 'laps';
+  return protocol.id.startsWith('leger') ? 'stages' : 'levelShuttle';
+}
+
+export const DEFAULT_PERSONAL_TARGET: Score = { level: 6, shuttle: 1 };
+
+export function createPersonalRequirement(protocol: Protocol, target: Score): Requirement {
+  return {
+    profileId: null,
+    source: null,
+    targetLevel: target.level,
+    targetShuttle: target.shuttle,
+    protocolId: protocol.id,
+    rhythmProtocolId: protocol.id,
+    exactness: protocol.exactness,
+    notation: getUsualNotation(protocol),
+  };
 }

@@ -6,7 +6,7 @@ import { getStage, type Protocol } from './protocol';
 import { calculateSpeedKmh } from './units';
 import { PHASE_RANGE_S, type PracticeWorkout } from './workout';
 
-const REPEAT_DEFAULTS = { workS: 60, recoveryS: 60, repeats: 6 };
+export const REPEAT_DEFAULTS = { workS: 60, recoveryS: 60, repeats: 6 };
 
 /** Returns the suggested workout in `mode` for `requirement`, whose rhythm protocol is `protocol`. */
 export function createPrefilledWorkout(

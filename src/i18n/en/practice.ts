@@ -1,1 +1,37 @@
-export const practice = {} as const;
+export const practice = {
+  newTitle: 'New practice',
+  editTitle: 'Edit practice',
+  name: 'Name',
+  source: 'From {{title}}, {{score}}',
+  defaultName: {
+    steady: 'Goal pace',
+    intervals: 'Level {{level}} repeats',
+    beepRhythm: 'Level {{level}} rhythm',
+  },
+  mode: 'Mode',
+  speed: 'Speed',
+  work: 'Work',
+  recovery: 'Recovery',
+  repeats: 'Repeats',
+  seconds: 'seconds',
+  errors: {
+    nameMissing: 'Enter a name.',
+    nameTooLong: 'Use at most {{max}} characters.',
+    speed: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
+    speedBelowLevelOne: 'Beeps start at level 1. Enter {{min}} {{unit}} or more.',
+    duration: 'Enter whole seconds from {{min}} to {{max}}.',
+    repeats: 'Enter a whole number from {{min}} to {{max}}.',
+  },
+  preview: {
+    title: 'Your session',
+    invalid: 'Correct the fields above to see your session.',
+    steady: 'A sound marks the end, and recording goes on until you stop.',
+    intervals: 'Recoveries of {{recovery}}, with none after the last repeat.',
+    beepRhythm_one: '{{count}} shuttle of {{shuttleM}} m per repeat, with {{exactness}} timing.',
+    beepRhythm_other: '{{count}} shuttles of {{shuttleM}} m per repeat, with {{exactness}} timing.',
+  },
+  save: 'Save practice',
+  delete: 'Delete practice',
+  deleteTitle: 'Delete this practice?',
+  deleteMessage: 'The sessions you did with it stay in your history.',
+} as const;
