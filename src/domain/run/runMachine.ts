@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { GOOD_ACCURACY_M, MAX_FIX_GAP_S } from '../eligibility';
+import { MAX_FIX_GAP_S } from '../eligibility';
 import type { TrackPoint } from '../session';
 import type { RunWorkout } from '../workout';
 import {
@@ -13,6 +13,7 @@ import type { Fix } from './fix';
 import { advanceOdometer, odometerTotalsSchema, startOdometer, type Odometer } from './odometer';
 import { addPaceStep, calculateWindowSpeedKmh, type PaceWindow } from './pace';
 import { findPhase } from './phases';
+import { isAccurateFix } from './signal';
 
 const coverageSchema = z.object({
   hasAcceptedFix: z.boolean(),
@@ -143,7 +144,7 @@ function applyFix(state: RunState, fix: Fix): RunTransition {
   );
   if (!step.isAccepted) return { state: { ...state, filter, odometer }, points };
 
-  const isCovered = !isAfterGap && fix.accuracyM !== null && fix.accuracyM <= GOOD_ACCURACY_M;
+  const isCovered = !isAfterGap && isAccurateFix(fix);
   const coverage = {
     hasAcceptedFix: true,
     isUntrusted: state.coverage.isUntrusted || fix.mocked === true,
