@@ -62,7 +62,8 @@ export const run = {
     lost: {
       badge: 'GPS lost',
       title: 'GPS signal lost',
-      message: 'Your time keeps running. When the signal returns, the gap counts as a straight line.',
+      message:
+        'Your time keeps running. When the signal returns, the gap counts as a straight line.',
     },
   },
   openSettings: 'Open Settings',
@@ -75,7 +76,6 @@ export const run = {
   setup: {
     workout: 'Workout',
     openDescription: 'Your own pace, until you stop',
-    plan: '{{duration}} in all',
     planWithRecovery: '{{recovery}} recovery · {{duration}} in all',
     autoStart: 'The countdown starts as soon as the signal is good.',
     eligibility: 'Six minutes without a break, with good GPS, makes a run eligible for estimates.',
@@ -116,7 +116,7 @@ export const run = {
     timeOnly: 'Time only · no distance recorded',
     workPace: 'work {{unit}}',
     targetPace: 'target {{unit}}',
-    quality: { good: 'GPS good', poor: 'GPS poor', none: 'No GPS' },
+    quality: { good: 'GPS good', poor: 'GPS poor' },
     pace: 'Pace',
     chartLabel: 'Pace over the run, from {{slowest}} to {{fastest}}',
     chartTarget: 'Target {{pace}}',
@@ -127,7 +127,8 @@ export const run = {
     onPaceCount: '{{onPaceCount}} of {{repeatCount}} on pace',
     repeat: 'Repeat {{repeat}}',
     split: 'Split {{split}}',
-    recovery: 'Recovery {{detail}}',
+    phase: '{{distance}} in {{duration}}',
+    recovery: 'recovery {{detail}}',
     afterWorkout: 'After the workout: {{detail}}',
     eligibleTitle: 'Eligible for estimates',
     eligibleMessage: 'You ran six minutes without a break, with good GPS.',

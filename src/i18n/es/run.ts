@@ -39,7 +39,8 @@ export const run: Translation<typeof english> = {
     failed: {
       badge: 'Solo tiempo',
       title: 'El GPS no se ha iniciado',
-      message: 'Mientras tanto, tu carrera solo registra el tiempo y no es válida para estimaciones.',
+      message:
+        'Mientras tanto, tu carrera solo registra el tiempo y no es válida para estimaciones.',
     },
     searching: {
       badge: 'Buscando GPS',
@@ -79,7 +80,6 @@ export const run: Translation<typeof english> = {
   setup: {
     workout: 'Entrenamiento',
     openDescription: 'A tu ritmo, hasta que pares',
-    plan: '{{duration}} en total',
     planWithRecovery: '{{recovery}} de recuperación · {{duration}} en total',
     autoStart: 'La cuenta atrás empieza en cuanto haya buena señal.',
     eligibility:
@@ -121,7 +121,7 @@ export const run: Translation<typeof english> = {
     timeOnly: 'Solo tiempo · sin distancia',
     workPace: '{{unit}} real',
     targetPace: '{{unit}} objetivo',
-    quality: { good: 'GPS bueno', poor: 'GPS deficiente', none: 'Sin GPS' },
+    quality: { good: 'GPS bueno', poor: 'GPS deficiente' },
     pace: 'Ritmo',
     chartLabel: 'Ritmo durante la carrera, de {{slowest}} a {{fastest}}',
     chartTarget: 'Objetivo {{pace}}',
@@ -132,7 +132,8 @@ export const run: Translation<typeof english> = {
     onPaceCount: '{{onPaceCount}} de {{repeatCount}} a ritmo',
     repeat: 'Serie {{repeat}}',
     split: 'Parcial {{split}}',
-    recovery: 'Recuperación {{detail}}',
+    phase: '{{distance}} en {{duration}}',
+    recovery: 'recup. {{detail}}',
     afterWorkout: 'Tras el entrenamiento: {{detail}}',
     eligibleTitle: 'Válida para estimaciones',
     eligibleMessage: 'Has corrido seis minutos sin parar, con buen GPS.',

@@ -11,7 +11,10 @@ export interface RunClock {
   convertFix(fix: Fix): Fix;
 }
 
-export function createRunClock({ clock, appState }: Pick<Services, 'clock' | 'appState'>): RunClock {
+export function createRunClock({
+  clock,
+  appState,
+}: Pick<Services, 'clock' | 'appState'>): RunClock {
   let wallOffsetMs = clock.getWallTimeMs() - clock.getMonotonicTimeMs();
   let wasForeground = appState.isForeground();
   let sleepMs = 0;

@@ -1,3 +1,116 @@
-export function LiveRunScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { EVIDENCE_STYLES } from '../../../components/evidence';
+import { HapticGuideCard } from '../../../components/guide/HapticGuideCard';
+import { LiveScreen } from '../../../components/LiveScreen';
+import { MetricRow } from '../../../components/MetricRow';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { formatDuration } from '../../../domain/duration';
+import { findPhase } from '../../../domain/run/phases';
+import { calculateSpeedKmh } from '../../../domain/units';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { joinFacts } from '../../../i18n/joinFacts';
+import { GPS_STYLES, useGpsAction } from './gpsPresentation';
+import { PaceCard } from './PaceCard';
+import { PhaseCard } from './PhaseCard';
+import { RunControls } from './RunControls';
+
+/** The average pace of a shorter distance is mostly GPS error. */
+const MIN_AVERAGE_PACE_DISTANCE_M = 30;
+
+export function LiveRunScreen(): ReactElement {
+  const { t } = useTranslation();
+  const hasSoundError = useAppStore('run', (state) => state.hasSoundError);
+  return (
+    <LiveScreen footer={<RunControls />}>
+      <StatusBadges />
+      <PhaseCard />
+      <PaceCard />
+      <Totals />
+      <GpsNotice />
+      {hasSoundError && (
+        <Notice
+          kind="error"
+          title={t('run.live.soundFailedTitle')}
+          message={t('run.live.soundFailedMessage')}
+        />
+      )}
+      <Guide />
+    </LiveScreen>
+  );
+}
+
+function StatusBadges(): ReactElement {
+  const { t } = useTranslation();
+  const mode = useAppStore('run', (state) => state.workout.mode);
+  const status = useAppStore('run', (state) => state.gpsStatus);
+  const { tone, icon } = GPS_STYLES[status];
+  const label = joinFacts([t('common.evidence.run'), t(`common.mode.${mode}`)]);
+  return (
+    <Row isSpread>
+      <Badge label={label} {...EVIDENCE_STYLES.run} />
+      <Badge label={t(`run.gps.${status}.badge`)} tone={tone} icon={icon} />
+    </Row>
+  );
+}
+
+function Totals(): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const isOpen = useAppStore('run', (state) => state.workout.mode === 'open');
+  const activeS = useAppStore('run', (state) => state.activeS);
+  const distanceM = useAppStore('run', (state) => state.distanceM);
+  const isTimeOnly = useAppStore('run', (state) => GPS_STYLES[state.gpsStatus].isTimeOnly);
+  const time = { value: formatDuration(activeS), label: t('common.units.time') };
+  // The phase card of an open run shows its time.
+  if (isTimeOnly && distanceM === null) {
+    return isOpen ? null : (
+      <Card>
+        <MetricRow metrics={[time]} />
+      </Card>
+    );
+  }
+
+  const distance = formatter.formatDistance(distanceM ?? 0);
+  const hasAverage = distanceM !== null && distanceM >= MIN_AVERAGE_PACE_DISTANCE_M && activeS > 0;
+  const pace = formatter.formatPace(hasAverage ? calculateSpeedKmh(distanceM, activeS) : 0);
+  const averagePace = { value: pace.value, label: t('run.averagePace', { unit: pace.label }) };
+  return (
+    <Card>
+      <MetricRow metrics={isOpen ? [distance, averagePace] : [time, distance]} />
+    </Card>
+  );
+}
+
+function GpsNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const status = useAppStore('run', (state) => state.gpsStatus);
+  const action = useGpsAction(status);
+  const { tone, icon } = GPS_STYLES[status];
+  const title = t(`run.gps.${status}.title`);
+  const hasProblem = tone === 'estimate';
+  useAnnouncement(hasProblem ? title : null);
+  if (!hasProblem) return null;
+  const message = t(`run.gps.${status}.message`);
+  return <Notice kind="warning" icon={icon} title={title} message={message} action={action} />;
+}
+
+function Guide(): ReactElement | null {
+  const workout = useAppStore('run', (state) => state.workout);
+  const haptic = useAppStore('run', (state) => state.haptic);
+  const isWorking = useAppStore(
+    'run',
+    ({ countdownS, isPaused, activeS }) =>
+      countdownS === 0 && !isPaused && findPhase(workout, activeS).type === 'work',
+  );
+  const isLive = useAppStore('recording', (state) => state.phase.status === 'live');
+  if (workout.mode === 'open') return null;
+  const targetSpeedKmh = isLive && isWorking ? workout.targetSpeedKmh : null;
+  return <HapticGuideCard initialGuide={haptic} targetSpeedKmh={targetSpeedKmh} />;
 }
