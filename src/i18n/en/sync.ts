@@ -1,1 +1,32 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Apple Watch',
+  status: {
+    unsupported: 'Needs an iPhone',
+    notPaired: 'No watch paired',
+    notInstalled: 'Not installed on your watch',
+    waiting: 'Waiting for your watch',
+    synced: 'Last synced',
+    failed: 'Sync failed',
+  },
+  detail: {
+    unsupported: 'The companion app runs on Apple Watch, which pairs only with an iPhone.',
+    notPaired: 'With an Apple Watch you can train and take tests without your phone.',
+    notInstalled: 'Open the Watch app on this iPhone and install Turnline.',
+    waiting: 'Open Turnline on your watch, near this iPhone.',
+    failed: 'Nothing is lost. Check that this iPhone has free storage, then try again.',
+  },
+  pendingChanges_one: '{{count}} change will be sent when your watch is nearby.',
+  pendingChanges_other: '{{count}} changes will be sent when your watch is nearby.',
+  syncNow: 'Sync now',
+  upToDate: 'Everything your watch has sent is on this iPhone.',
+  unreachable: 'Your watch is out of reach, or Turnline is closed on it.',
+  partlySynced: 'Synced, except for the records below.',
+  failedAgain: 'That did not work. Turnline will keep trying.',
+  newerRecords_one: '{{count}} record needs an update',
+  newerRecords_other: '{{count}} records need an update',
+  newerRecordsDetail:
+    'Your watch has a newer version of Turnline. Update it on this iPhone too. Nothing is lost.',
+  invalidRecords_one: '{{count}} record could not be read',
+  invalidRecords_other: '{{count}} records could not be read',
+  invalidRecordsDetail: 'Your watch keeps its own copy. If this message stays, contact support.',
+} as const;
