@@ -75,6 +75,12 @@ describe('a test', () => {
     expect(reduceBeepState(interrupted, { type: 'play', timeMs: 0 })).toBe(interrupted);
   });
 
+  test('starts again from the countdown when it was interrupted in its first shuttle', () => {
+    const interrupted = reduceBeepState(playUntil(6), { type: 'playerError' });
+
+    expect(reduceBeepState(interrupted, { type: 'play', timeMs: 0 }).positionS).toBe(-5);
+  });
+
   test('ignores a player that resumes by itself after an interruption', () => {
     const interrupted = report(playUntil(100), 100, 100, false);
 

@@ -54,6 +54,16 @@ export function isRunning({ status }: BeepState): boolean {
   return status === 'starting' || status === 'playing';
 }
 
+export function countCompletedShuttles({ schedule, playedS }: BeepState): number {
+  return getBeepPosition(schedule, playedS).completedShuttleCount;
+}
+
+/** A test with no completed shuttle starts again from its countdown. Any other test is over. */
+export function canPlay(state: BeepState): boolean {
+  const isStopped = state.status === 'paused' || state.status === 'interrupted';
+  return isStopped && (!state.isTest || countCompletedShuttles(state) === 0);
+}
+
 /** A runner who stopped is at a line, so an unfinished shuttle is played again from its beep. */
 function startPlaying(state: BeepState, timeMs: number): BeepState {
   const { phase, current, previousBeepS } = getBeepPosition(state.schedule, state.playedS);
@@ -98,11 +108,8 @@ function applyPlayerStatus(state: BeepState, event: PlayerStatusEvent): BeepStat
 
 export function reduceBeepState(state: BeepState, event: BeepEvent): BeepState {
   switch (event.type) {
-    case 'play': {
-      const canPlay =
-        state.status === 'paused' || (state.status === 'interrupted' && !state.isTest);
-      return canPlay ? startPlaying(state, event.timeMs) : state;
-    }
+    case 'play':
+      return canPlay(state) ? startPlaying(state, event.timeMs) : state;
     case 'playerStatus':
       return isRunning(state) ? applyPlayerStatus(state, event) : state;
     case 'pause':

@@ -1,5 +1,5 @@
 import { findStageForSpeed, getShuttleDurationS, type Protocol } from '../protocol';
-import type { Score } from '../score';
+import { compareScores, type Score } from '../score';
 import type { RhythmWorkout } from '../workout';
 
 /** Times are relative to the start of the repeat. */
@@ -130,4 +130,21 @@ export function findLastCompleted(
   const index = (completedShuttleCount - 1) % schedule.shuttles.length;
   const { level, shuttle } = getShuttle(schedule.shuttles, index);
   return { level, shuttle };
+}
+
+/** Returns how many shuttles of a rising `schedule` are at or below `score`. */
+export function countShuttlesTo(schedule: BeepSchedule, score: Score): number {
+  return schedule.shuttles.filter((shuttle) => compareScores(shuttle, score) <= 0).length;
+}
+
+/** Returns the lowest and highest level among the first `playedShuttleCount` shuttles. */
+export function getPlayedLevels(
+  { shuttles }: BeepSchedule,
+  playedShuttleCount: number,
+): { startLevel: number; endLevel: number } {
+  const lastIndex = Math.max(0, Math.min(playedShuttleCount, shuttles.length) - 1);
+  return {
+    startLevel: getShuttle(shuttles, 0).level,
+    endLevel: getShuttle(shuttles, lastIndex).level,
+  };
 }
