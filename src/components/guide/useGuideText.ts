@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CalibrationPoint } from '../../domain/calibration';
-import { getSpeedRange } from '../../domain/guide/guideStatus';
+import { getCalibratedRange } from '../../domain/guide/guideStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 
 interface GuideText {
@@ -18,7 +18,7 @@ export function useGuideText(): GuideText {
   const { formatNumber, formatPace, formatSpeed } = useFormatter();
 
   function formatRange(points: readonly CalibrationPoint[], format: typeof formatSpeed): string {
-    const { minKmh, maxKmh } = getSpeedRange(points);
+    const { minKmh, maxKmh } = getCalibratedRange(points);
     return `${format(minKmh).value}–${format(maxKmh).text}`;
   }
 

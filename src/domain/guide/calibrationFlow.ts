@@ -3,7 +3,7 @@ import { CALIBRATION_POINT_RANGE, type CalibrationPoint } from '../calibration';
 import { LEAD_IN_MS, STAGE_DURATION_MS } from './stage';
 
 /** One speed to run. `cadenceSpm` is null until the user confirms a count. */
-export interface CalibrationStage {
+interface CalibrationStage {
   speedKmh: number;
   cadenceSpm: number | null;
 }
@@ -14,7 +14,7 @@ export interface ClockReading {
   wallMs: number;
 }
 
-export interface RunningPhase {
+interface RunningPhase {
   type: 'leadIn' | 'counting';
   start: ClockReading;
   elapsedMs: number;
@@ -41,6 +41,10 @@ export type CalibrationEvent =
   | { type: 'redo'; stageIndex: number }
   | { type: 'finish' };
 
+/** The sounds of a stage: ticks before the count, its start and its end. */
+export type CalibrationCue = 'countdown' | 'work' | 'end';
+
+const COUNTDOWN_TICK_COUNT = 3;
 /** A start or end sound later than this would change the user's count by more than a step. */
 const MAX_CUE_DELAY_MS = 400;
 
@@ -68,6 +72,11 @@ export function canFinish(flow: CalibrationFlow): boolean {
   return getMeasuredPoints(flow).length >= CALIBRATION_POINT_RANGE.min;
 }
 
+/** Returns whether leaving would lose a count, finished or not. */
+export function hasProgress(flow: CalibrationFlow): boolean {
+  return flow.phase.type !== 'ready' || getMeasuredPoints(flow).length > 0;
+}
+
 export function isRunningPhase(phase: CalibrationPhase): phase is RunningPhase {
   return phase.type === 'leadIn' || phase.type === 'counting';
 }
@@ -75,6 +84,21 @@ export function isRunningPhase(phase: CalibrationPhase): phase is RunningPhase {
 /** Returns the time until the next sound: the start of the count, or its end. */
 export function getRemainingMs(phase: RunningPhase): number {
   return (phase.type === 'leadIn' ? LEAD_IN_MS : STAGE_DURATION_MS) - phase.elapsedMs;
+}
+
+/** Returns the whole seconds that the live screen shows. */
+export function getRemainingS(phase: RunningPhase): number {
+  return Math.ceil(getRemainingMs(phase) / 1000);
+}
+
+/** Returns the sound that marks the change from `previous` to `next`, if there is one. */
+export function getCue(previous: CalibrationPhase, next: CalibrationPhase): CalibrationCue | null {
+  if (previous.type === 'leadIn' && next.type === 'counting') return 'work';
+  if (previous.type === 'counting' && next.type === 'reading') return 'end';
+  if (previous.type !== 'leadIn' || next.type !== 'leadIn') return null;
+  const remainingS = getRemainingS(next);
+  const isTick = remainingS <= COUNTDOWN_TICK_COUNT && remainingS < getRemainingS(previous);
+  return isTick ? 'countdown' : null;
 }
 
 function advancePhase(phase: RunningPhase, time: ClockReading): CalibrationPhase {

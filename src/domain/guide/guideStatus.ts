@@ -16,7 +16,7 @@ interface GuideInput {
   hapticSupport: Settings['hapticSupport'];
 }
 
-export interface SpeedRange {
+interface SpeedRange {
   minKmh: number;
   maxKmh: number;
 }
@@ -34,7 +34,7 @@ export function getGuideStatus(input: GuideInput): GuideStatus {
 }
 
 /** Returns the speeds that `points`, which must not be empty, cover. */
-export function getSpeedRange(points: readonly CalibrationPoint[]): SpeedRange {
+export function getCalibratedRange(points: readonly CalibrationPoint[]): SpeedRange {
   const speedsKmh = points.map((point) => point.speedKmh);
   return { minKmh: Math.min(...speedsKmh), maxKmh: Math.max(...speedsKmh) };
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_PROTOCOL_ID, getProtocol, PROTOCOLS } from '../../library/library';
 import { calibrationSchema } from '../calibration';
 import { convertSpeedToKmh } from '../units';
-import { suggestSpeeds } from './suggestedSpeeds';
+import { suggestNextSpeed, suggestSpeeds } from './suggestedSpeeds';
 
 const PROTOCOL = getProtocol(DEFAULT_PROTOCOL_ID);
 
@@ -33,5 +33,15 @@ describe('suggestSpeeds', () => {
       return !calibrationSchema.shape.points.safeParse(points).success;
     });
     expect(invalidSuggestions).toEqual([]);
+  });
+});
+
+describe('suggestNextSpeed', () => {
+  it('is one unit above the fastest speed', () => {
+    expect(suggestNextSpeed([12, 9], 'metric')).toBe(13);
+  });
+
+  it('stays within the valid speeds', () => {
+    expect(suggestNextSpeed([9, 15], 'imperial')).toBe(15.5);
   });
 });

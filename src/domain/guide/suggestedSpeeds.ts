@@ -1,14 +1,20 @@
 import { calculateReadinessSpeedKmh } from '../benchmark';
 import { CALIBRATION_POINT_RANGE } from '../calibration';
+import { getSpeedRange } from '../practiceForm';
 import { getStage, type Protocol } from '../protocol';
 import { convertSpeedFromKmh, convertSpeedToKmh, type UnitSystem } from '../units';
-import { SPEED_RANGE_KMH } from '../workout';
 
 const MIN_SPAN_KMH = 4;
 const MAX_GAP_KMH = 4;
 const MIN_SUGGESTED_COUNT = 3;
 /** Suggestions are multiples of this, in the user's unit. */
 export const SPEED_INCREMENT = 0.5;
+
+/** Returns a speed to add to `speeds`: one km/h or mph above the fastest, within the range. */
+export function suggestNextSpeed(speeds: readonly number[], units: UnitSystem): number {
+  const { min, max } = getSpeedRange(units);
+  return Math.min(Math.max(min, ...speeds) + 1, max);
+}
 
 /**
  * Returns three to five ascending speeds, in km/h or mph, from level 1 of `protocol` to the
@@ -28,7 +34,7 @@ export function suggestSpeeds(
   const low = Math.floor(countIncrements(lowKmh));
   const high = Math.min(
     Math.ceil(countIncrements(highKmh)),
-    Math.floor(countIncrements(SPEED_RANGE_KMH.max)),
+    Math.floor(getSpeedRange(units).max / SPEED_INCREMENT),
   );
   const spanKmh = convertSpeedToKmh((high - low) * SPEED_INCREMENT, units);
   const speedCount = Math.min(

@@ -1,0 +1,41 @@
+import { sortBySpeed } from '../../../domain/cadence';
+import type { CalibrationPoint } from '../../../domain/calibration';
+import { getCalibratedRange } from '../../../domain/guide/guideStatus';
+
+const SIDE_MARGIN = 24;
+const TOP_MARGIN = 30;
+const BOTTOM_MARGIN = 20;
+const LABEL_WIDTH = 32;
+/** Keeps a difference of a step or two from looking like a steep slope. */
+const MIN_CADENCE_SPAN_SPM = 16;
+
+interface ChartMarker extends CalibrationPoint {
+  x: number;
+  y: number;
+  /** False for an inner marker whose label would overlap a neighbour's. */
+  hasLabel: boolean;
+}
+
+/** Positions two or more `points` in a plot of `width` by `height`, slowest first. */
+export function layOutChart(
+  points: readonly CalibrationPoint[],
+  width: number,
+  height: number,
+): ChartMarker[] {
+  const { minKmh, maxKmh } = getCalibratedRange(points);
+  const cadencesSpm = points.map((point) => point.cadenceSpm);
+  const minSpm = Math.min(...cadencesSpm);
+  const spanSpm = Math.max(Math.max(...cadencesSpm) - minSpm, MIN_CADENCE_SPAN_SPM);
+  const plotWidth = Math.max(width - 2 * SIDE_MARGIN, 0);
+  const plotHeight = height - TOP_MARGIN - BOTTOM_MARGIN;
+
+  let previousLabelX = -Infinity;
+  return sortBySpeed(points).map((point) => {
+    const x = SIDE_MARGIN + (plotWidth * (point.speedKmh - minKmh)) / (maxKmh - minKmh);
+    const y = height - BOTTOM_MARGIN - (plotHeight * (point.cadenceSpm - minSpm)) / spanSpm;
+    const clearance = Math.min(x - previousLabelX, SIDE_MARGIN + plotWidth - x);
+    const hasLabel = point.speedKmh === maxKmh || clearance >= LABEL_WIDTH;
+    if (hasLabel) previousLabelX = x;
+    return { ...point, x, y, hasLabel };
+  });
+}
