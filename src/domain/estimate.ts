@@ -1,9 +1,8 @@
 import { convertToShuttleSpeedKmh } from './benchmark';
+import type { Goal } from './goal';
 import { findStageForSpeed, type Protocol } from './protocol';
-import type { Session } from './session';
 
-export const ESTIMATE_WINDOW_DAYS = 28;
-export const ESTIMATE_WINDOW_MS = ESTIMATE_WINDOW_DAYS * 86_400_000;
+export const ESTIMATE_WINDOW_MS = 28 * 86_400_000;
 export const MEDIUM_CONFIDENCE_RUN_COUNT = 3;
 
 /** The part of an eligible run that an estimate uses. */
@@ -31,24 +30,18 @@ export interface Estimate {
   confidence: 'low' | 'medium';
 }
 
-export type NoEstimateReason = 'noGoal' | 'noProtocol' | 'noEligibleRun' | 'belowFirstLevel';
-
 export type EstimateResult =
-  | ({ status: 'estimated'; basis: EstimateBasis; protocol: Protocol } & Estimate)
-  | { status: NoEstimateReason; basis: EstimateBasis | null };
+  | ({ status: 'estimated'; goal: Goal; basis: EstimateBasis; protocol: Protocol } & Estimate)
+  | { status: 'belowFirstLevel'; goal: Goal; basis: EstimateBasis; protocol: Protocol }
+  | { status: 'noEligibleRun'; goal: Goal; basis: null }
+  | { status: 'noProtocol'; goal: Goal; basis: EstimateBasis | null }
+  | { status: 'noGoal'; goal: null; basis: EstimateBasis | null };
+
+export type ProtocolLookup = (protocolId: string) => Protocol;
 
 /** Returns the level whose speed is nearest at or below `speedKmh`, or null below level 1. */
 export function findLevelForSpeed(protocol: Protocol, speedKmh: number): number | null {
   return findStageForSpeed(protocol, speedKmh)?.level ?? null;
-}
-
-/** Drops tests, rhythm sessions and ineligible runs. */
-export function selectEligibleRuns(sessions: readonly Session[]): EligibleRun[] {
-  return sessions.flatMap((session) => {
-    if (session.kind !== 'run' || !session.eligible) return [];
-    const { id, startedAt, bestSustainedSpeedKmh } = session;
-    return bestSustainedSpeedKmh === null ? [] : [{ id, startedAt, bestSustainedSpeedKmh }];
-  });
 }
 
 /**
@@ -61,8 +54,9 @@ export function selectEstimateBasis(
 ): EstimateBasis | null {
   const [latestRun] = runs;
   if (!latestRun) return null;
-  const recentRuns = runs.filter((run) => nowMs - run.startedAt <= ESTIMATE_WINDOW_MS);
-  if (recentRuns.length === 0) return { runs: [latestRun], bestRun: latestRun, isOutdated: true };
+  const endIndex = runs.findIndex((run) => nowMs - run.startedAt > ESTIMATE_WINDOW_MS);
+  if (endIndex === 0) return { runs: [latestRun], bestRun: latestRun, isOutdated: true };
+  const recentRuns = runs.slice(0, endIndex === -1 ? runs.length : endIndex);
   const bestRun = recentRuns.reduce((best, run) =>
     run.bestSustainedSpeedKmh > best.bestSustainedSpeedKmh ? run : best,
   );
@@ -79,16 +73,17 @@ export function calculateEstimate(protocol: Protocol, basis: EstimateBasis): Est
   return { estimatedLevel, lowerLevel, confidence };
 }
 
-/** Returns the estimate or why there is none. `goal.protocol` is null for an unknown table. */
+/** Returns the estimate for `goal`, or the reason why there is none. */
 export function resolveEstimate(
-  goal: { protocol: Protocol | null } | null,
+  goal: Goal | null,
   basis: EstimateBasis | null,
+  getProtocol: ProtocolLookup,
 ): EstimateResult {
-  if (!goal) return { status: 'noGoal', basis };
-  const { protocol } = goal;
-  if (!protocol) return { status: 'noProtocol', basis };
-  if (!basis) return { status: 'noEligibleRun', basis };
+  if (!goal) return { status: 'noGoal', goal, basis };
+  if (goal.protocolId === null) return { status: 'noProtocol', goal, basis };
+  if (!basis) return { status: 'noEligibleRun', goal, basis };
+  const protocol = getProtocol(goal.protocolId);
   const estimate = calculateEstimate(protocol, basis);
-  if (!estimate) return { status: 'belowFirstLevel', basis };
-  return { status: 'estimated', basis, protocol, ...estimate };
+  if (!estimate) return { status: 'belowFirstLevel', goal, basis, protocol };
+  return { status: 'estimated', goal, basis, protocol, ...estimate };
 }

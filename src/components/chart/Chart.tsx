@@ -1,15 +1,13 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Circle, Line, Text as SvgText, type TextAnchor } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 
-import type { ColorRole } from '../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { fonts } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import { ChartLabel, estimateLabelWidth } from './ChartLabel';
+import { ReferenceLine } from './ReferenceLine';
 import { createScale, findNearestPoint, type Extent, type Point } from './scale';
 
-const LABEL_SIZE = 12;
-const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 8;
 /** Leaves room for the label of a reference line at the top of the y axis. */
 const TOP_MARGIN = 22;
@@ -51,33 +49,6 @@ interface ChartProps {
   children: (project: Projection) => ReactNode;
 }
 
-interface ChartLabelProps extends Point {
-  text: string;
-  anchor: TextAnchor;
-  color?: ColorRole;
-  isBold?: boolean;
-}
-
-export function ChartLabel(props: ChartLabelProps): ReactElement {
-  const { x, y, text, anchor, color = 'textSecondary', isBold = false } = props;
-  return (
-    <SvgText
-      x={x}
-      y={y}
-      textAnchor={anchor}
-      fill={useColors()[color]}
-      fontFamily={isBold ? fonts.bold : fonts.medium}
-      fontSize={LABEL_SIZE}
-    >
-      {text}
-    </SvgText>
-  );
-}
-
-function estimateLabelWidth({ label }: Tick): number {
-  return label.length * LABEL_CHARACTER_WIDTH;
-}
-
 /** Draws gridlines, axis labels and a reference line around the data, at the available width. */
 export function Chart({
   label,
@@ -93,14 +64,18 @@ export function Chart({
   const [width, setWidth] = useState(0);
   const [pressedTarget, setPressedTarget] = useState<ChartTarget | null>(null);
 
-  const left = Math.max(0, ...yAxis.ticks.map((tick) => estimateLabelWidth(tick) + LABEL_GAP));
+  const left = Math.max(
+    0,
+    ...yAxis.ticks.map((tick) => estimateLabelWidth(tick.label) + LABEL_GAP),
+  );
   const scaleX = createScale(xAxis.domain, [left + X_INSET, width - X_INSET]);
   const scaleY = createScale(yAxis.domain, [height - BOTTOM_MARGIN, TOP_MARGIN]);
   const project: Projection = ({ x, y }) => ({ x: scaleX(x), y: scaleY(y) });
+  const projectedTargets = targets.map((target) => ({ id: target.id, ...project(target) }));
 
   function findTarget({ nativeEvent }: GestureResponderEvent): ChartTarget | null {
     return findNearestPoint(
-      targets.map((target) => ({ id: target.id, ...project(target) })),
+      projectedTargets,
       { x: nativeEvent.locationX, y: nativeEvent.locationY },
       MIN_TOUCH_SIZE / 2,
     );
@@ -113,7 +88,8 @@ export function Chart({
   }
 
   function getLabelCenterX(tick: Tick): number {
-    return Math.min(scaleX(tick.value), width - estimateLabelWidth(tick) / 2);
+    const halfWidth = estimateLabelWidth(tick.label) / 2;
+    return Math.max(halfWidth, Math.min(scaleX(tick.value), width - halfWidth));
   }
 
   // One responder, not a control per point: with hundreds of points the touch targets overlap.
@@ -159,31 +135,14 @@ export function Chart({
                 text={reference.label}
                 y={scaleY(reference.value)}
                 xRange={[left, width]}
+                maxY={height - BOTTOM_MARGIN}
+                obstacles={projectedTargets}
               />
             )}
           </Svg>
         </View>
       )}
     </View>
-  );
-}
-
-function ReferenceLine(props: { text: string; y: number; xRange: Extent }): ReactElement {
-  const { text, y, xRange } = props;
-  const [left, right] = xRange;
-  return (
-    <>
-      <Line
-        x1={left}
-        x2={right}
-        y1={y}
-        y2={y}
-        stroke={useColors().text}
-        strokeWidth={1.5}
-        strokeDasharray="2 4"
-      />
-      <ChartLabel x={left} y={y - 7} text={text} anchor="start" color="text" isBold />
-    </>
   );
 }
 

@@ -8,9 +8,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { EVIDENCE_STYLES } from '../../components/evidence';
 import { PageHeading } from '../../components/Heading';
 import { IconTile } from '../../components/Icon';
+import { Footnote } from '../../components/Notice';
 import { QueryFallback } from '../../components/QueryFallback';
 import { pageStyles, Screen } from '../../components/Screen';
-import { groupSessionsByWeek, HISTORY_FILTERS } from '../../domain/history';
+import { groupSessionsByWeek, HISTORY_FILTERS, type HistoryFilter } from '../../domain/history';
 import { useSessionPages } from '../../hooks/useSessionPages';
 import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -18,6 +19,7 @@ import { spacing } from '../../theme/tokens';
 import { SessionRow } from './list/SessionRow';
 import { WeekHeading } from './list/WeekHeading';
 import { NoSessions } from './NoSessions';
+import { Overview } from './Overview';
 
 export function AnalysisScreen({ navigation }: TabScreenProps<'AnalysisHome'>): ReactElement {
   const { t } = useTranslation();
@@ -37,9 +39,8 @@ export function AnalysisScreen({ navigation }: TabScreenProps<'AnalysisHome'>): 
 
   const startTraining = (): void => navigation.navigate('TrainTab', { screen: 'TrainHome' });
   const heading = <PageHeading title={t('common.tabs.analysis')} />;
-  const emptyFilter = pages?.sessions.length === 0 ? pages.filter : null;
 
-  if (!pages || emptyFilter === 'all') {
+  if (!pages || (pages.filter === 'all' && pages.sessions.length === 0)) {
     return (
       <Screen>
         {heading}
@@ -71,24 +72,40 @@ export function AnalysisScreen({ navigation }: TabScreenProps<'AnalysisHome'>): 
                 />
               ))}
             </ChipScroller>
-            {emptyFilter && emptyFilter !== 'estimate' && (
-              <EmptyState
-                illustration={
-                  <IconTile
-                    name={EVIDENCE_STYLES[emptyFilter].icon}
-                    tone={EVIDENCE_STYLES[emptyFilter].tone}
-                  />
-                }
-                title={t(`analysis.empty.${emptyFilter}.title`)}
-                message={t(`analysis.empty.${emptyFilter}.message`)}
-                action={{ label: t('analysis.startTraining'), onPress: startTraining }}
-              />
-            )}
+            <FilterHeader
+              filter={pages.filter}
+              isEmpty={pages.sessions.length === 0}
+              onStartTraining={startTraining}
+            />
           </View>
         }
       />
     </Screen>
   );
+}
+
+interface FilterHeaderProps {
+  filter: HistoryFilter;
+  isEmpty: boolean;
+  onStartTraining: () => void;
+}
+
+function FilterHeader({ filter, isEmpty, onStartTraining }: FilterHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  // The estimate card explains its own empty state.
+  if (isEmpty && filter !== 'all' && filter !== 'estimate') {
+    const { icon, tone } = EVIDENCE_STYLES[filter];
+    return (
+      <EmptyState
+        illustration={<IconTile name={icon} tone={tone} />}
+        title={t(`analysis.empty.${filter}.title`)}
+        message={t(`analysis.empty.${filter}.message`)}
+        action={{ label: t('analysis.startTraining'), onPress: onStartTraining }}
+      />
+    );
+  }
+  if (filter === 'beepRhythm') return <Footnote text={t('analysis.rhythmNote')} />;
+  return <Overview filter={filter} />;
 }
 
 const styles = StyleSheet.create({ header: { gap: spacing.md } });

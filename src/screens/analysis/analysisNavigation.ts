@@ -1,0 +1,3 @@
+import type { TabScreenProps } from '../../navigation/routes';
+
+export type AnalysisNavigation = TabScreenProps<'AnalysisHome'>['navigation'];
