@@ -6,12 +6,12 @@ import {
   buildRun,
   buildTest,
 } from '../../dev/sample/records';
+import { buildUserRecords } from '../../dev/sample/userRecords';
 import type { Session } from '../domain/session';
 import type { UserRecords } from '../domain/userRecords';
 import { PROFILES } from './library';
 import { checkedSessionRecordSchema, checkedUserRecordsSchema } from './recordSchemas';
 
-const NO_RECORDS = { goals: [], practices: [], calibrations: [], sessions: [], tombstones: [] };
 const EXACT_FIELDS = { protocolId: 'msft-20m-8-0', exactness: 'EXACT', notation: 'laps' } as const;
 const RISING_WORKOUT = { ...EXACT_FIELDS, mode: 'rising', startLevel: 1 } as const;
 const SLOW_WORKOUT = {
@@ -29,7 +29,7 @@ function listSessionFaults(session: Session): string[] {
 }
 
 function listFaults(records: Partial<UserRecords>): string[] {
-  const { error } = checkedUserRecordsSchema.safeParse({ ...NO_RECORDS, ...records });
+  const { error } = checkedUserRecordsSchema.safeParse(buildUserRecords(records));
   return error?.issues.map((issue) => issue.message) ?? [];
 }
 
