@@ -1,0 +1,6 @@
+import { countStoredRecords, type StoredCounts } from '../database/userRecords';
+import { useDatabaseQuery, type QueryResult } from './useDatabaseQuery';
+
+export function useStoredCounts(): QueryResult<StoredCounts> {
+  return useDatabaseQuery(countStoredRecords);
+}
