@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Tests the watch core, then lints and parses every tracked Swift file. Arguments go to `swift test`.
+# Tests the watch core and the phone's native inbox, then lints and parses every tracked Swift file.
 # Needs `swift` on PATH, or TURNLINE_SWIFT_ROOT: a Debian root file system that contains Swift.
 set -euo pipefail
 cd "$(dirname "$0")/.."
@@ -27,7 +27,8 @@ fi
 swift_files=()
 while IFS= read -r path; do swift_files+=("$path"); done < <(git ls-files '*.swift')
 
-run_tool swift test --package-path watch -j 2 "$@"
+run_tool swift test --package-path watch -j 2
+run_tool swift test --package-path modules/watch-link -j 2
 run_tool swift format lint --strict --configuration watch/.swift-format "${swift_files[@]}"
 run_tool swiftc -parse "${swift_files[@]}"
 echo "Linted and parsed ${#swift_files[@]} Swift files."

@@ -37,7 +37,7 @@ function addResources(projectRoot) {
       targetUuid,
     });
   }
-  writeFileSync(project.filepath, project.writeSync());
+  writeFileSync(project.filepath, project.writeSync({ omitEmptyValues: true }));
 }
 
 /**
