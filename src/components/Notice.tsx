@@ -64,7 +64,7 @@ export function Footnote({ text }: { text: string }): ReactElement {
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
   text: { flex: 1 },
-  action: { justifyContent: 'center', marginBottom: -spacing.md },
+  action: { justifyContent: 'center', paddingVertical: spacing.sm, marginBottom: -spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
   footnote: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

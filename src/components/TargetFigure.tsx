@@ -37,7 +37,7 @@ export function TargetFigure({
           {score.value}
         </AppText>
         {notation !== 'levelShuttle' && (
-          <AppText variant="label" style={[styles.unit, { color }]}>
+          <AppText variant="label" style={{ color }}>
             {score.label}
           </AppText>
         )}
@@ -58,6 +58,5 @@ export function TargetFigure({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-  unit: { marginTop: -spacing.sm },
   bars: { flex: 1 },
 });

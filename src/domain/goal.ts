@@ -11,7 +11,14 @@ import {
   type TargetMeaning,
 } from './profile';
 import { exactnessSchema, type Exactness, type Protocol } from './protocol';
-import { compareScores, notationSchema, scoreSchema, type Notation, type Score } from './score';
+import {
+  compareScores,
+  isScoreInProtocol,
+  notationSchema,
+  scoreSchema,
+  type Notation,
+  type Score,
+} from './score';
 
 /** The profile as it was when the goal was set. A library update does not change it. */
 const goalSourceSchema = z.object({
@@ -101,9 +108,17 @@ function getUsualNotation(protocol: Protocol): Notation {
   return protocol.id.startsWith('leger') ? 'stages' : 'levelShuttle';
 }
 
-export const DEFAULT_PERSONAL_TARGET: Score = { level: 6, shuttle: 1 };
+const DEFAULT_PERSONAL_TARGET: Score = { level: 6, shuttle: 1 };
 
-export function createPersonalRequirement(protocol: Protocol, target: Score): Requirement {
+/** The target is `preferredTarget` when `protocol` has that score, and otherwise a default. */
+export function createPersonalRequirement(
+  protocol: Protocol,
+  preferredTarget: Score | null,
+): Requirement {
+  const target =
+    preferredTarget && isScoreInProtocol(protocol, preferredTarget)
+      ? preferredTarget
+      : DEFAULT_PERSONAL_TARGET;
   return {
     profileId: null,
     source: null,

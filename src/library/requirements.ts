@@ -1,16 +1,15 @@
 import {
   createPersonalRequirement,
   createProfileRequirement,
-  DEFAULT_PERSONAL_TARGET,
   type Requirement,
 } from '../domain/goal';
+import { getTarget } from '../domain/profile';
 import { DEFAULT_PROTOCOL_ID, findProfile, getProtocol } from './library';
 
-/** What a new personal goal, or a practice with no goal, starts from. */
-export const DEFAULT_REQUIREMENT = createPersonalRequirement(
-  getProtocol(DEFAULT_PROTOCOL_ID),
-  DEFAULT_PERSONAL_TARGET,
-);
+/** Returns a personal goal on the standard test, at the target of `goal` where that test has it. */
+export function createStandardRequirement(goal: Requirement | null): Requirement {
+  return createPersonalRequirement(getProtocol(DEFAULT_PROTOCOL_ID), goal && getTarget(goal));
+}
 
 export function findProfileRequirement(profileId: string | null | undefined): Requirement | null {
   const profile = profileId ? findProfile(profileId) : null;

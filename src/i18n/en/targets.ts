@@ -61,11 +61,11 @@ export const targets = {
     converted: '{{levelShuttle}} in Turnline’s beeps',
     benchmarkTitle: 'As a normal run',
     benchmarkNote:
-      'This run alone does not show level {{level}}: turns make the test harder. Six minutes at {{pace}} would suggest it.',
+      'This run alone does not show level {{level}}: turns make the test harder. Six minutes at the readiness pace, {{pace}}, would suggest it.',
     runningRefTitle: 'Running reference',
     illustrative: 'Illustrative',
     runningRefNote:
-      'A training reference, not an official equivalent. This run alone does not show the target. Six minutes at {{pace}} would roughly suggest it.',
+      'A training reference, not an official equivalent. This run alone does not show the target. Six minutes at the readiness pace, {{pace}}, would roughly suggest it.',
     noBenchmarkTitle: 'No running benchmark',
     noBenchmarkMessage:
       'We have no speed table for this organizer’s test. You can still practise with Beep Rhythm.',

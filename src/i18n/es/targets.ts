@@ -71,11 +71,11 @@ export const targets: Translation<typeof english> = {
     converted: '{{levelShuttle}} en los pitidos de Turnline',
     benchmarkTitle: 'Como carrera normal',
     benchmarkNote:
-      'Esta carrera por sí sola no demuestra el nivel {{level}}: los giros endurecen la prueba. Seis minutos a {{pace}} lo sugerirían.',
+      'Esta carrera por sí sola no demuestra el nivel {{level}}: los giros endurecen la prueba. Seis minutos al ritmo de preparación, {{pace}}, lo sugerirían.',
     runningRefTitle: 'Referencia de carrera',
     illustrative: 'Orientativa',
     runningRefNote:
-      'Es una referencia para entrenar, no una equivalencia oficial. Por sí sola no demuestra la marca. Seis minutos a {{pace}} la sugerirían de forma aproximada.',
+      'Es una referencia para entrenar, no una equivalencia oficial. Por sí sola no demuestra la marca. Seis minutos al ritmo de preparación, {{pace}}, la sugerirían de forma aproximada.',
     noBenchmarkTitle: 'Sin referencia de carrera',
     noBenchmarkMessage:
       'No tenemos la tabla de velocidades de esta prueba. Aun así puedes practicar con el ritmo de pitidos.',

@@ -7,11 +7,10 @@ import { Button } from '../../../components/Button';
 import { PageHeading } from '../../../components/Heading';
 import { Footnote } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { createPersonalRequirement, DEFAULT_PERSONAL_TARGET } from '../../../domain/goal';
+import { createPersonalRequirement } from '../../../domain/goal';
 import { createGoalFormSchema } from '../../../domain/goalForm';
 import { getTarget } from '../../../domain/profile';
 import type { Protocol } from '../../../domain/protocol';
-import { isScoreInProtocol } from '../../../domain/score';
 import { createTargetInput, parseTargetInput } from '../../../domain/targetInput';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -21,7 +20,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { getProtocol } from '../../../library/library';
-import { DEFAULT_REQUIREMENT, findProfileRequirement } from '../../../library/requirements';
+import { createStandardRequirement, findProfileRequirement } from '../../../library/requirements';
 import { openTrainHome } from '../../../navigation/openTrainHome';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { DueDateField } from './DueDateField';
@@ -43,7 +42,7 @@ export function GoalEditorScreen({
   const activeGoal = useAppStore('userData', (state) => state.activeGoal);
   const saveGoal = useAppStore('userData', (state) => state.saveGoal);
   const [requirement, setRequirement] = useState(
-    storedGoal ?? findProfileRequirement(profileId) ?? DEFAULT_REQUIREMENT,
+    storedGoal ?? findProfileRequirement(profileId) ?? createStandardRequirement(activeGoal),
   );
   const protocol = getProtocol(requirement.rhythmProtocolId);
   const storedDueDate = storedGoal?.dueDate ?? null;
@@ -69,10 +68,10 @@ export function GoalEditorScreen({
   useScreenTitle(t(storedGoal ? 'goals.editor.editTitle' : 'goals.editor.newTitle'));
 
   function changeProtocol(nextProtocol: Protocol): void {
-    const nextTarget = isScoreInProtocol(nextProtocol, target) ? target : DEFAULT_PERSONAL_TARGET;
-    setRequirement(createPersonalRequirement(nextProtocol, nextTarget));
+    const nextRequirement = createPersonalRequirement(nextProtocol, target);
+    setRequirement(nextRequirement);
     reset(
-      { ...input, ...createTargetInput(nextProtocol, nextTarget, formatInput) },
+      { ...input, ...createTargetInput(nextProtocol, getTarget(nextRequirement), formatInput) },
       { keepDefaultValues: true },
     );
   }

@@ -10,7 +10,7 @@ import type { PracticeWorkout } from '../../../domain/workout';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getProtocol } from '../../../library/library';
-import { DEFAULT_REQUIREMENT, findProfileRequirement } from '../../../library/requirements';
+import { createStandardRequirement, findProfileRequirement } from '../../../library/requirements';
 
 interface PracticeDefaults {
   context: PracticeFormContext;
@@ -32,7 +32,7 @@ export function usePracticeDefaults(
   const requirement =
     findProfileRequirement(practice?.sourceProfileId ?? profileId) ??
     activeGoal ??
-    DEFAULT_REQUIREMENT;
+    createStandardRequirement(null);
   const protocol = getProtocol(requirement.rhythmProtocolId);
   const rhythm = practice?.workout.mode === 'beepRhythm' ? practice.workout : null;
 
