@@ -19,7 +19,10 @@ interface SceneOptions {
 function measureOverflowHeight() {
   const overflowHeights = [...document.querySelectorAll('div')]
     .filter(
-      (element) => element.checkVisibility() && getComputedStyle(element).overflowY === 'auto',
+      (element) =>
+        element.checkVisibility() &&
+        !element.closest('[aria-hidden="true"]') &&
+        getComputedStyle(element).overflowY === 'auto',
     )
     .map((element) => element.scrollHeight - element.clientHeight);
   return Math.max(0, ...overflowHeights);
