@@ -28,7 +28,7 @@ const NOTATION_SCALES: Record<Notation, NotationScale> = {
     findPosition: (_protocol, level) => level,
   },
   laps: {
-    steps: [5, 10, 20, 50, 100],
+    steps: [5, 10, 20, 25, 50, 100],
     getCount: (protocol, level) => countShuttles(protocol, { level, shuttle: 1 }),
     findPosition(protocol, lapCount) {
       const score = findScoreForShuttleCount(protocol, lapCount);
