@@ -30,5 +30,6 @@ while IFS= read -r path; do swift_files+=("$path"); done < <(git ls-files '*.swi
 run_tool swift test --package-path watch -j 2
 run_tool swift test --package-path modules/watch-link -j 2
 run_tool swift format lint --strict --configuration watch/.swift-format "${swift_files[@]}"
-run_tool swiftc -parse "${swift_files[@]}"
+# One file at a time, because swiftc rejects two files with the same name.
+printf '%s\0' "${swift_files[@]}" | run_tool xargs -0 -n 1 -P 2 swiftc -parse
 echo "Linted and parsed ${#swift_files[@]} Swift files."
