@@ -1,3 +1,137 @@
-export function NextWorkoutCard(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card, RowCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { Row } from '../../../components/Row';
+import { Touchable } from '../../../components/Touchable';
+import type { Goal } from '../../../domain/goal';
+import type { PlanWorkout } from '../../../domain/plan/completion';
+import type { ActivePlan } from '../../../domain/plan/plan';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { usePlan } from '../../../hooks/usePlan';
+import { joinFacts } from '../../../i18n/joinFacts';
+import type { TabScreenProps } from '../../../navigation/routes';
+import { spacing } from '../../../theme/tokens';
+import { RestRow } from './RestRow';
+import { usePlanText } from './usePlanText';
+import { useStartPrescription } from './useStartPrescription';
+import { countWorkouts, WeekProgress } from './WeekProgress';
+import { WORKOUT_STYLES } from './workoutStyles';
+
+type TrainNavigation = TabScreenProps<'TrainHome'>['navigation'];
+
+/** The week's progress and its next workout. Renders nothing without an active goal. */
+export function NextWorkoutCard(): ReactElement | null {
+  const goal = useAppStore('userData', (state) => state.activeGoal);
+  return goal && <GoalPlanCard goal={goal} />;
 }
+
+function GoalPlanCard({ goal }: { goal: Goal }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TrainNavigation>();
+  const query = usePlan(goal);
+  if (query.status !== 'ready') return <QueryFallback query={query} />;
+
+  const plan = query.data;
+  if (plan.phase === 'datePassed') {
+    return (
+      <RowCard>
+        <ListRow
+          icon="calendar"
+          title={t('plan.phase.datePassed.title')}
+          subtitle={t('plan.changeDate')}
+          onPress={() => navigation.navigate('GoalEditor', { goalId: goal.id })}
+        />
+      </RowCard>
+    );
+  }
+
+  const noteKey = findNoteKey(plan);
+  return (
+    <Card style={styles.card}>
+      <PlanLink plan={plan} onPress={() => navigation.navigate('Plan')} />
+      {plan.nextWorkout ? (
+        <StartRow plan={plan} workout={plan.nextWorkout} />
+      ) : (
+        <RestRow plan={plan} />
+      )}
+      {noteKey && (
+        <AppText variant="caption" color="textSecondary" style={styles.note}>
+          {t(noteKey)}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+type NoteKey =
+  'plan.trainedToday' | 'plan.shortOfGoal' | `plan.phase.${'finalWeek' | 'restDays'}.message`;
+
+function findNoteKey({ nextWorkout, hasTrainedToday, phase, outlook }: ActivePlan): NoteKey | null {
+  if (!nextWorkout) return null;
+  if (hasTrainedToday) return 'plan.trainedToday';
+  if (phase === 'finalWeek' || phase === 'restDays') return `plan.phase.${phase}.message`;
+  return outlook.status === 'outOfReach' ? 'plan.shortOfGoal' : null;
+}
+
+function PlanLink({ plan, onPress }: { plan: ActivePlan; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { currentWeek, weekCount } = plan;
+  const hasWorkouts = currentWeek.workouts.length > 0;
+  const weekText = t('plan.weekOf', { number: currentWeek.number, weekCount });
+  const progressText = hasWorkouts && t('plan.progress', countWorkouts(currentWeek));
+  return (
+    <Touchable
+      label={joinFacts([t('plan.open'), weekText, progressText])}
+      onPress={onPress}
+      style={styles.link}
+    >
+      <Row isSpread>
+        <AppText variant="overline" color="textSecondary" style={styles.linkText}>
+          {joinFacts([weekText, progressText])}
+        </AppText>
+        <View style={styles.linkEnd}>
+          <AppText variant="label" color="primary">
+            {t('plan.link')}
+          </AppText>
+          <Icon name="chevron-forward" size={16} color="primary" />
+        </View>
+      </Row>
+      {hasWorkouts && <WeekProgress week={currentWeek} />}
+    </Touchable>
+  );
+}
+
+function StartRow({ plan, workout }: { plan: ActivePlan; workout: PlanWorkout }): ReactElement {
+  const { t } = useTranslation();
+  const startPrescription = useStartPrescription();
+  const title = t(`plan.workout.${workout.type}`);
+  const description = usePlanText(plan).describePrescription(workout);
+  return (
+    <Touchable
+      label={joinFacts([t('plan.startNext'), title, description])}
+      onPress={() => startPrescription(workout)}
+    >
+      <ListRow
+        {...WORKOUT_STYLES[workout.type]}
+        title={title}
+        subtitle={description}
+        accessory={<Icon name="play-circle" size={40} color="primary" />}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, gap: 0 },
+  link: { gap: spacing.sm, paddingTop: spacing.md },
+  linkText: { flex: 1 },
+  linkEnd: { flexDirection: 'row', alignItems: 'center' },
+  note: { paddingBottom: spacing.md },
+});
