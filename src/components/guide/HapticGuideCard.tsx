@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { HapticGuide } from '../../domain/workout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { RowCard } from '../Card';
@@ -45,6 +46,7 @@ export function HapticGuideCard({
     status.type === 'pulsing'
       ? formatCadence(status.cadenceSpm)
       : t(`guide.status.${hasFailed ? 'failed' : status.type}`);
+  const description = t(`guide.description.${mode}`);
   useAnnouncement(isUncovered ? title : null);
 
   return (
@@ -54,7 +56,7 @@ export function HapticGuideCard({
           icon={isUncovered ? 'alert-circle' : 'pulse'}
           tone={isUncovered ? 'estimate' : isOn ? 'rhythm' : 'neutral'}
           title={title}
-          subtitle={isUnsupported ? t('guide.unsupportedReason') : t(`guide.description.${mode}`)}
+          subtitle={isUnsupported ? t('guide.unsupportedReason') : description}
           isOn={isOn}
           isDisabled={isUnsupported}
           onChange={setEnabled}
@@ -78,7 +80,13 @@ export function HapticGuideCard({
           />
         )}
       </RowCard>
-      {isLocked && <PocketLock statusText={title} onUnlock={() => setIsLocked(false)} />}
+      {isLocked && (
+        <PocketLock
+          statusText={title}
+          description={description}
+          onUnlock={() => setIsLocked(false)}
+        />
+      )}
     </>
   );
 }
@@ -95,5 +103,5 @@ function ActionRow(props: { note: string; label: string; onPress: () => void }):
 }
 
 const styles = StyleSheet.create({
-  note: { flexGrow: 1, flexBasis: 80 },
+  note: { flexGrow: 1, flexBasis: 80, paddingVertical: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Easing, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIVE_CONTROL_HEIGHT, PAGE_GUTTER, radius, spacing } from '../../theme/tokens';
@@ -13,11 +13,12 @@ const UNLOCK_HOLD_MS = 1500;
 
 interface PocketLockProps {
   statusText: string;
+  description: string;
   onUnlock: () => void;
 }
 
 /** Covers the screen and ignores taps and the back button, so that the display can stay on. */
-export function PocketLock({ statusText, onUnlock }: PocketLockProps): ReactElement {
+export function PocketLock({ statusText, description, onUnlock }: PocketLockProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -42,12 +43,17 @@ export function PocketLock({ statusText, onUnlock }: PocketLockProps): ReactElem
         <AppText variant="heading" role="heading" align="center">
           {t('guide.lock.title')}
         </AppText>
-        <AppText variant="title" color="rhythm" align="center">
-          {statusText}
-        </AppText>
         <AppText variant="bodyLarge" color="textSecondary" align="center">
           {t('guide.lock.message')}
         </AppText>
+        <View accessible style={styles.status}>
+          <AppText variant="metric" color="rhythm" align="center">
+            {statusText}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {description}
+          </AppText>
+        </View>
         <Touchable
           label={t('guide.lock.unlock')}
           delayLongPress={UNLOCK_HOLD_MS}
@@ -82,10 +88,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: PAGE_GUTTER,
   },
+  status: { marginVertical: spacing.xl },
   button: {
     justifyContent: 'center',
     minHeight: LIVE_CONTROL_HEIGHT,
-    marginTop: spacing.xxl,
     paddingHorizontal: spacing.xxxl,
     borderRadius: radius.featured,
     overflow: 'hidden',

@@ -1,9 +1,8 @@
 import { createSpeedsFormSchema, parseStepCount } from './calibrationForms';
 
 function parseSpeeds(texts: string[], units: 'metric' | 'imperial' = 'metric') {
-  const messages = { outOfRange: 'outOfRange', duplicate: 'duplicate' };
   const speeds = texts.map((text) => ({ text }));
-  return createSpeedsFormSchema(units, messages).safeParse({ speeds });
+  return createSpeedsFormSchema(units).safeParse({ speeds });
 }
 
 describe('the speeds form', () => {

@@ -5,15 +5,12 @@ import { convertSpeedToKmh, type UnitSystem } from '../units';
 import { speedSchema } from '../workout';
 import { convertToCadenceSpm, STEP_COUNT_RANGE } from './stage';
 
-export interface SpeedsForm {
+interface SpeedsForm {
   speeds: { text: string }[];
 }
 
-/** Returns a schema from speeds typed in `units` to km/h, with `messages` as its errors. */
-export function createSpeedsFormSchema(
-  units: UnitSystem,
-  messages: { outOfRange: string; duplicate: string },
-): z.ZodType<number[], SpeedsForm> {
+/** Returns a schema from speeds typed in `units` to km/h. Issues say `outOfRange` or `duplicate`. */
+export function createSpeedsFormSchema(units: UnitSystem): z.ZodType<number[], SpeedsForm> {
   return z
     .object({ speeds: z.array(z.object({ text: z.string() })) })
     .transform((form, context) => {
@@ -24,9 +21,9 @@ export function createSpeedsFormSchema(
         const speedKmh = convertSpeedToKmh(speed, units);
         const path = ['speeds', index, 'text'];
         if (!speedSchema.safeParse(speedKmh).success) {
-          context.addIssue({ code: 'custom', path, message: messages.outOfRange });
+          context.addIssue({ code: 'custom', path, message: 'outOfRange' });
         } else if (shownSpeeds.indexOf(speed.toFixed(1)) < index) {
-          context.addIssue({ code: 'custom', path, message: messages.duplicate });
+          context.addIssue({ code: 'custom', path, message: 'duplicate' });
         }
         return speedKmh;
       });

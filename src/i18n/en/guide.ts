@@ -13,14 +13,14 @@ export const guide = {
     outsideCalibration: 'Outside calibration.',
   },
   unsupportedReason: 'You felt no test pulse on this phone. Test it again in Settings.',
-  coveredRange: 'Pulses resume at {{range}}.',
+  coveredRange: 'Calibrated for {{range}}.',
   calibrateLater: 'Calibrate after this session.',
   useQuick: 'Use Quick Guide',
   screenOn: 'Pulses need the screen on, so it stays on.',
   lock: {
     action: 'Pocket lock',
     title: 'Pocket lock is on',
-    message: 'Touches are ignored. Leave the screen on to keep feeling the intended rhythm.',
+    message: 'Touches are ignored. Leave the screen on to keep feeling the pulses.',
     unlock: 'Hold to unlock',
   },
   picker: {
@@ -76,7 +76,7 @@ export const guide = {
       counter: {
         sensor: {
           title: 'Your phone counts the steps',
-          message: 'Keep it on you, with the screen on.',
+          message: 'Hold it or wear it on your arm, with the screen on.',
         },
         unreliable: {
           title: 'Count your steps too',
@@ -107,10 +107,10 @@ export const guide = {
       readingHint: 'You can slow down now.',
       leadInHint: 'The count starts at the sound.',
       countingHint: 'Keep going until the end sound.',
-      pace: 'Pace',
-      target: 'Target',
-      noPace: 'No GPS pace. Use a treadmill or a measured track to hold this speed.',
+      paceCaption: '{{unit}} · target {{target}}',
+      noPace: 'No GPS pace. Use a treadmill or a measured track.',
       stop: 'Stop',
+      wait: 'One moment',
     },
     review: {
       title: 'Your rhythm',

@@ -16,14 +16,14 @@ export const guide: Translation<typeof english> = {
     outsideCalibration: 'Fuera de la calibración.',
   },
   unsupportedReason: 'No notaste los pulsos de prueba. Repite la prueba en Ajustes.',
-  coveredRange: 'Los pulsos vuelven a {{range}}.',
+  coveredRange: 'Calibrada para {{range}}.',
   calibrateLater: 'Calibra tras esta sesión.',
   useQuick: 'Usar guía rápida',
-  screenOn: 'La pantalla sigue encendida para poder vibrar.',
+  screenOn: 'Solo vibra con la pantalla encendida.',
   lock: {
     action: 'Modo bolsillo',
     title: 'Modo bolsillo activado',
-    message: 'Los toques se ignoran. Deja la pantalla encendida para notar el ritmo previsto.',
+    message: 'Los toques se ignoran. Deja la pantalla encendida para notar los pulsos.',
     unlock: 'Mantén para salir',
   },
   picker: {
@@ -86,7 +86,7 @@ export const guide: Translation<typeof english> = {
       counter: {
         sensor: {
           title: 'El teléfono cuenta los pasos',
-          message: 'Llévalo encima, con la pantalla encendida.',
+          message: 'Llévalo en la mano o en el brazo, con la pantalla encendida.',
         },
         unreliable: {
           title: 'Cuenta tú también los pasos',
@@ -104,7 +104,7 @@ export const guide: Translation<typeof english> = {
       interruptedTitle: 'El recuento se ha interrumpido',
       interruptedMessage:
         'Deja Turnline abierta, con la pantalla encendida, y repite la velocidad.',
-      soundFailedTitle: 'No se han oído los avisos',
+      soundFailedTitle: 'Los avisos no han sonado',
       soundFailedMessage: 'Guíate por la cuenta atrás de la pantalla y la vibración.',
       start: 'Empezar',
       changeSpeeds: 'Cambiar velocidades',
@@ -116,12 +116,12 @@ export const guide: Translation<typeof english> = {
       countingManually: 'Cuenta tus pasos',
       reading: 'Leyendo tus pasos',
       readingHint: 'Ya puedes aflojar.',
-      leadInHint: 'El recuento empieza con el sonido.',
+      leadInHint: 'Se cuenta desde el sonido.',
       countingHint: 'Sigue hasta el sonido final.',
-      pace: 'Ritmo',
-      target: 'Objetivo',
-      noPace: 'Sin ritmo por GPS. Usa una cinta o una pista medida para mantener la velocidad.',
+      paceCaption: '{{unit}} · objetivo {{target}}',
+      noPace: 'Sin ritmo por GPS. Usa una cinta o una pista medida.',
       stop: 'Parar',
+      wait: 'Un momento',
     },
     review: {
       title: 'Tu cadencia',

@@ -51,14 +51,14 @@ export function CadenceChart({ points, height }: CadenceChartProps): ReactElemen
         <Polygon points={area} fill={colors.rhythmTint} />
         <Line x1={0} x2={width} y1={height} y2={height} stroke={colors.border} />
         <Polyline points={line} fill="none" stroke={colors.rhythm} strokeWidth={3} />
-        {markers.map(({ x, y, speedKmh, cadenceSpm, hasLabel }) => (
+        {markers.map(({ x, y, speedKmh, cadenceSpm, hasLabel, isLocalMinimum }) => (
           <Fragment key={speedKmh}>
             <Circle cx={x} cy={y} r={6} fill={colors.rhythm} stroke={colors.card} strokeWidth={2} />
             {hasLabel && (
               <>
                 <SvgText
                   x={x}
-                  y={y - 13}
+                  y={isLocalMinimum ? y + 22 : y - 13}
                   textAnchor="middle"
                   fontFamily={fonts.bold}
                   fontSize={14}

@@ -19,7 +19,7 @@ export function CurrentCalibrationCard(props: { calibration: Calibration }): Rea
   const today = useToday();
   return (
     <Card title={t('guide.calibration.speeds.current')}>
-      <CadenceChart points={points} height={96} />
+      <CadenceChart points={points} height={104} />
       <AppText color="textSecondary">
         {joinFacts([
           t('guide.calibration.result.range', { range: formatSpeedRange(points) }),

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { MetricRow } from '../../../components/MetricRow';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -15,6 +16,7 @@ import { STEP_COUNT_RANGE } from '../../../domain/guide/stage';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { selectStepCounter } from '../../../stores/calibrationStore';
+import { StageHeader } from './StageHeader';
 import { StageFigure, StagePanel } from './StagePanel';
 
 interface ReviewStepProps {
@@ -25,7 +27,7 @@ interface ReviewStepProps {
 /** Shows the sensor's count for the user to accept, or takes the user's own. */
 export function ReviewStep({ flow, sensorCadenceSpm }: ReviewStepProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'guide.calibration.review' });
-  const { formatNumber, formatPace } = useFormatter();
+  const { formatNumber, formatPace, formatSpeed } = useFormatter();
   const stepCounter = useAppStore('calibration', selectStepCounter);
   const averageSpeedKmh = useAppStore('calibration', (state) => state.averageSpeedKmh);
   const confirmCadence = useAppStore('calibration', (state) => state.confirmCadence);
@@ -36,6 +38,11 @@ export function ReviewStep({ flow, sensorCadenceSpm }: ReviewStepProps): ReactEl
 
   const { speedKmh } = getCurrentStage(flow);
   const cadenceSpm = isManual ? parseStepCount(stepCountText) : sensorCadenceSpm;
+  const formatCount = (spm: number | null): string => (spm === null ? '–' : formatNumber(spm));
+  const stageMetrics = flow.stages.map((stage, index) => ({
+    value: formatCount(index === flow.stageIndex ? cadenceSpm : stage.cadenceSpm),
+    label: formatSpeed(stage.speedKmh).text,
+  }));
 
   function submitCadence(): void {
     setWasSubmitted(true);
@@ -56,6 +63,7 @@ export function ReviewStep({ flow, sensorCadenceSpm }: ReviewStepProps): ReactEl
         </Row>
       }
     >
+      <StageHeader flow={flow} />
       {sensorCadenceSpm === null && stepCounter === 'unreliable' && (
         <Notice kind="warning" title={t('sensorFailedTitle')} message={t('sensorFailedMessage')} />
       )}
@@ -76,10 +84,10 @@ export function ReviewStep({ flow, sensorCadenceSpm }: ReviewStepProps): ReactEl
           />
         </Card>
       )}
-      <StagePanel flow={flow} isHighlighted={cadenceSpm !== null}>
+      <StagePanel isHighlighted={cadenceSpm !== null}>
         <StageFigure
           label={t('title')}
-          value={cadenceSpm === null ? '–' : formatNumber(cadenceSpm)}
+          value={formatCount(cadenceSpm)}
           caption={t(isManual ? 'manualSource' : 'sensorSource')}
         />
       </StagePanel>
@@ -93,6 +101,9 @@ export function ReviewStep({ flow, sensorCadenceSpm }: ReviewStepProps): ReactEl
           message={t('offTargetMessage', { target: formatPace(speedKmh).text })}
         />
       )}
+      <Card>
+        <MetricRow metrics={stageMetrics} />
+      </Card>
       {sensorCadenceSpm !== null && (
         <Button
           label={t(isManual ? 'useSensor' : 'enterOwn')}

@@ -18,6 +18,7 @@ import { selectStepCounter } from '../../../stores/calibrationStore';
 import { radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { StagePaceCard } from './StagePaceCard';
+import { StageHeader } from './StageHeader';
 import { StageFigure, StagePanel } from './StagePanel';
 
 /** The lead-in, the count and the wait for the sensor. */
@@ -36,7 +37,7 @@ export function RunningStep({ flow }: { flow: CalibrationFlow }): ReactElement {
     <Screen
       footer={
         <Button
-          label={t('stop')}
+          label={t(runningPhase ? 'stop' : 'wait')}
           icon="stop"
           size="live"
           variant="secondary"
@@ -46,7 +47,8 @@ export function RunningStep({ flow }: { flow: CalibrationFlow }): ReactElement {
         />
       }
     >
-      <StagePanel flow={flow} isHighlighted={isCounting}>
+      <StageHeader flow={flow} />
+      <StagePanel isHighlighted={isCounting}>
         <StageFigure
           label={label}
           value={formatDuration(runningPhase ? getRemainingS(runningPhase) : 0)}

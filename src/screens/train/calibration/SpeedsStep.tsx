@@ -41,20 +41,12 @@ export function SpeedsStep({ initialSpeedsKmh, onChosen }: SpeedsStepProps): Rea
 
   const range = getSpeedRange(units);
   const unit = t(`common.units.${units}.speed`);
-  const schema = createSpeedsFormSchema(units, {
-    outOfRange: t('guide.calibration.speeds.outOfRange', {
-      min: formatInput(range.min),
-      max: formatInput(range.max),
-      unit,
-    }),
-    duplicate: t('guide.calibration.speeds.duplicate'),
-  });
   const protocol = getProtocol(goal?.rhythmProtocolId ?? DEFAULT_PROTOCOL_ID);
   const initialSpeeds =
     initialSpeedsKmh?.map((speedKmh) => convertSpeedFromKmh(speedKmh, units)) ??
     suggestSpeeds(protocol, goal?.targetLevel ?? null, units);
   const { control, formState, getValues, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createSpeedsFormSchema(units)),
     defaultValues: { speeds: initialSpeeds.map((speed) => ({ text: formatInput(speed) })) },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'speeds' });
@@ -67,6 +59,12 @@ export function SpeedsStep({ initialSpeedsKmh, onChosen }: SpeedsStepProps): Rea
   function addSpeed(): void {
     const speeds = getValues('speeds').flatMap(({ text }) => parseDecimal(text) ?? []);
     append({ text: formatInput(suggestNextSpeed(speeds, units)) }, { shouldFocus: false });
+  }
+
+  function describeError(message: string | undefined): string {
+    if (message === 'duplicate') return t('guide.calibration.speeds.duplicate');
+    const limits = { min: formatInput(range.min), max: formatInput(range.max), unit };
+    return t('guide.calibration.speeds.outOfRange', limits);
   }
 
   function formatHint(text: string): string {
@@ -109,7 +107,7 @@ export function SpeedsStep({ initialSpeedsKmh, onChosen }: SpeedsStepProps): Rea
                 onChangeText={field.onChange}
                 range={range}
                 step={SPEED_INCREMENT}
-                error={fieldState.error?.message}
+                error={fieldState.error && describeError(fieldState.error.message)}
               />
             )}
           />

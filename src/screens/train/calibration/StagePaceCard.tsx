@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { MetricRow } from '../../../components/MetricRow';
 import { Footnote } from '../../../components/Notice';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { joinFacts } from '../../../i18n/joinFacts';
 import { PaceGauge } from '../run/PaceGauge';
 
 /** The GPS pace against the stage's target, or only the target without location access. */
@@ -27,14 +28,24 @@ export function StagePaceCard({ targetSpeedKmh }: { targetSpeedKmh: number }): R
   }
   const pace = formatPace(speedKmh ?? 0);
   return (
-    <Card>
-      <MetricRow
-        metrics={[
-          { value: pace.value, label: joinFacts([t('pace'), pace.label]) },
-          { value: targetPace.value, label: joinFacts([t('target'), pace.label]) },
-        ]}
-      />
+    <Card style={styles.card}>
+      <View accessible>
+        <AppText
+          variant="display"
+          color={speedKmh === null ? 'textSecondary' : 'text'}
+          align="center"
+        >
+          {pace.value}
+        </AppText>
+        <AppText variant="bodyLarge" color="textSecondary" align="center">
+          {t('paceCaption', { unit: pace.label, target: targetPace.value })}
+        </AppText>
+      </View>
       <PaceGauge speedKmh={speedKmh} targetSpeedKmh={targetSpeedKmh} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+});

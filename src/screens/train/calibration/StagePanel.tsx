@@ -1,55 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
-import { getCurrentStage, type CalibrationFlow } from '../../../domain/guide/calibrationFlow';
-import { useAppStore } from '../../../hooks/useAppStore';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 
+/** Below this window height, the large figure would push the pace off the screen. */
+const MIN_LARGE_FIGURE_HEIGHT = 660;
+
 interface StagePanelProps {
-  flow: CalibrationFlow;
   /** Tints the panel, so that the count can be told from the lead-in at a glance. */
   isHighlighted?: boolean;
   children: ReactNode;
 }
 
-/** The top of every stage: its position in the flow, and a panel for its main figure. */
-export function StagePanel({ flow, isHighlighted, children }: StagePanelProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatSpeed } = useFormatter();
+/** Holds the main figure of a stage, and takes the free height of the screen. */
+export function StagePanel({ isHighlighted, children }: StagePanelProps): ReactElement {
   const colors = useColors();
-  const hasSoundFailed = useAppStore('calibration', (state) => state.hasSoundFailed);
-  const position = { number: flow.stageIndex + 1, total: flow.stages.length };
-  return (
-    <>
-      <Row isSpread>
-        <Badge
-          tone="rhythm"
-          icon="footsteps"
-          label={t('guide.calibration.stage.position', position)}
-        />
-        <Badge label={formatSpeed(getCurrentStage(flow).speedKmh).text} />
-      </Row>
-      <View
-        style={[styles.panel, { backgroundColor: isHighlighted ? colors.rhythmTint : colors.card }]}
-      >
-        {children}
-      </View>
-      {hasSoundFailed && (
-        <Notice
-          kind="warning"
-          title={t('guide.calibration.stage.soundFailedTitle')}
-          message={t('guide.calibration.stage.soundFailedMessage')}
-        />
-      )}
-    </>
-  );
+  const backgroundColor = isHighlighted ? colors.rhythmTint : colors.card;
+  return <View style={[styles.panel, { backgroundColor }]}>{children}</View>;
 }
 
 interface StageFigureProps {
@@ -59,12 +28,13 @@ interface StageFigureProps {
 }
 
 export function StageFigure({ label, value, caption }: StageFigureProps): ReactElement {
+  const isLarge = useWindowDimensions().height >= MIN_LARGE_FIGURE_HEIGHT;
   return (
     <View accessible>
       <AppText variant="title" color="rhythm" align="center">
         {label}
       </AppText>
-      <AppText variant="displayLarge" align="center">
+      <AppText variant={isLarge ? 'displayLarge' : 'display'} align="center">
         {value}
       </AppText>
       <AppText variant="bodyLarge" color="textSecondary" align="center">

@@ -18,6 +18,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { selectStepCounter } from '../../../stores/calibrationStore';
+import { StageHeader } from './StageHeader';
 import { StageFigure, StagePanel } from './StagePanel';
 
 interface StartStepProps {
@@ -38,10 +39,11 @@ export function StartStep({ flow, wasInterrupted }: StartStepProps): ReactElemen
 
   return (
     <Screen footer={<Button label={t('start')} icon="play" size="live" onPress={startStage} />}>
+      <StageHeader flow={flow} />
       {wasInterrupted && (
         <Notice kind="error" title={t('interruptedTitle')} message={t('interruptedMessage')} />
       )}
-      <StagePanel flow={flow}>
+      <StagePanel>
         <StageFigure
           label={t('runAt')}
           value={speed.value}

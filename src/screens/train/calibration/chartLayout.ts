@@ -4,7 +4,7 @@ import { getCalibratedRange } from '../../../domain/guide/guideStatus';
 
 const SIDE_MARGIN = 24;
 const TOP_MARGIN = 30;
-const BOTTOM_MARGIN = 20;
+const BOTTOM_MARGIN = 30;
 const LABEL_WIDTH = 32;
 /** Keeps a difference of a step or two from looking like a steep slope. */
 const MIN_CADENCE_SPAN_SPM = 16;
@@ -14,6 +14,8 @@ interface ChartMarker extends CalibrationPoint {
   y: number;
   /** False for an inner marker whose label would overlap a neighbour's. */
   hasLabel: boolean;
+  /** True for a marker lower than both neighbours, where the line would cross a label above. */
+  isLocalMinimum: boolean;
 }
 
 /** Positions two or more `points` in a plot of `width` by `height`, slowest first. */
@@ -30,12 +32,15 @@ export function layOutChart(
   const plotHeight = height - TOP_MARGIN - BOTTOM_MARGIN;
 
   let previousLabelX = -Infinity;
-  return sortBySpeed(points).map((point) => {
+  return sortBySpeed(points).map((point, index, sortedPoints) => {
     const x = SIDE_MARGIN + (plotWidth * (point.speedKmh - minKmh)) / (maxKmh - minKmh);
     const y = height - BOTTOM_MARGIN - (plotHeight * (point.cadenceSpm - minSpm)) / spanSpm;
     const clearance = Math.min(x - previousLabelX, SIDE_MARGIN + plotWidth - x);
     const hasLabel = point.speedKmh === maxKmh || clearance >= LABEL_WIDTH;
     if (hasLabel) previousLabelX = x;
-    return { ...point, x, y, hasLabel };
+    const isLocalMinimum = [sortedPoints[index - 1], sortedPoints[index + 1]].every(
+      (neighbour) => neighbour !== undefined && neighbour.cadenceSpm > point.cadenceSpm,
+    );
+    return { ...point, x, y, hasLabel, isLocalMinimum };
   });
 }
