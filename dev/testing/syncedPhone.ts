@@ -1,0 +1,46 @@
+import { selectSessions } from '../../src/database/sessions';
+import type { Session } from '../../src/domain/session';
+import { phoneMessageSchema, type PhoneMessage } from '../../src/domain/syncMessage';
+import type { Stores } from '../../src/stores/createStores';
+import type { FakeWatchLinkModule } from '../fakes/watchLinkModule';
+import {
+  createTestServices,
+  createTestStores,
+  flushPromises,
+  type TestOptions,
+  type TestServices,
+} from './testServices';
+
+interface SyncedPhone {
+  services: TestServices;
+  stores: Stores;
+  module: FakeWatchLinkModule;
+  /** Delivers `messages` from the watch, and waits for the sync that they start. */
+  receive(...messages: object[]): Promise<void>;
+  listSessions(): Promise<Session[]>;
+  /** Returns the phone's messages of `type` that have reached the watch. */
+  listDelivered(type: PhoneMessage['type']): PhoneMessage[];
+}
+
+/** Opens the stores beside a reachable watch, and waits for the sync at launch. */
+export async function openSyncedPhone(options: TestOptions = {}): Promise<SyncedPhone> {
+  const services = await createTestServices({ watch: 'synced', ...options });
+  const stores = await createTestStores(services);
+  const { module } = services.watch;
+  await flushPromises();
+  return {
+    services,
+    stores,
+    module,
+    async receive(...messages) {
+      for (const message of messages) module.receiveMessage(JSON.stringify(message));
+      await flushPromises();
+    },
+    listSessions: () =>
+      stores.userData.getState().read((connection) => selectSessions(connection, 'ORDER BY id')),
+    listDelivered: (type) =>
+      module.deliveredMessages
+        .map((json) => phoneMessageSchema.parse(JSON.parse(json)))
+        .filter((message) => message.type === type),
+  };
+}
