@@ -1,6 +1,7 @@
 import type { Database as SqlJsDatabase } from 'sql.js';
 
 import { openDatabase } from '../../src/database/database';
+import type { SqlValue } from '../../src/database/sqlConnection';
 import { createWatchServices } from '../../src/services/watchLink';
 import { createSettingsStore } from '../../src/stores/settingsStore';
 import { createSyncStore, type SyncStore } from '../../src/stores/syncStore';
@@ -56,7 +57,8 @@ export async function launchCrashingPhone(storage: PhoneStorage): Promise<Crashi
     ...connection,
     execAsync: (sql) => guardCall(sql, connection.execAsync)(sql),
     runAsync: guardCall('write', connection.runAsync),
-    getAllAsync: guardCall('read', connection.getAllAsync),
+    getAllAsync: <Row>(sql: string, parameters: SqlValue[]) =>
+      guardCall('read', connection.getAllAsync<Row>)(sql, parameters),
   });
   const watch = createWatchServices({
     ...module,
