@@ -1,3 +1,4 @@
+import { COUNTDOWN_S } from '../../src/domain/audio/cueTrack';
 import { METRES_PER_DEGREE, type Fix } from '../../src/domain/run/fix';
 import { startInterval, type Clock } from '../../src/services/clock';
 import type { FixListener, LocationAccess, LocationService } from '../../src/services/location';
@@ -36,7 +37,8 @@ const SCENARIO_DEFINITIONS: Record<LocationScenario, ScenarioDefinition> = {
   noFix: { hasSignal: () => false },
   weakSignal: { accuracyM: 35 },
   signalLoss: { hasSignal: (timeS) => timeS % 120 < 30 || timeS % 120 >= 90 },
-  intervalTrack: { getSpeedKmh: (timeS) => (timeS % 120 <= 60 ? 14.4 : 7.2) },
+  // Work and recovery of 60 s each, from the end of a countdown that starts with the updates.
+  intervalTrack: { getSpeedKmh: (timeS) => ((timeS - COUNTDOWN_S - 0.5) % 120 < 60 ? 14.4 : 7.2) },
 };
 
 const DEFAULT_SPEED_KMH = 12;

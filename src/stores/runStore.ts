@@ -21,6 +21,7 @@ const INITIAL_VIEW: RunView = {
   isPaused: false,
   distanceM: null,
   speedKmh: null,
+  averageSpeedKmh: null,
   hasSoundError: false,
 };
 

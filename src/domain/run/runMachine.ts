@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_FIX_GAP_S } from '../eligibility';
 import type { TrackPoint } from '../session';
+import { calculateSpeedKmh } from '../units';
 import type { RunWorkout } from '../workout';
 import {
   filterFix,
@@ -14,6 +15,9 @@ import { advanceOdometer, odometerTotalsSchema, startOdometer, type Odometer } f
 import { addPaceStep, calculateWindowSpeedKmh, type PaceWindow } from './pace';
 import { findPhase } from './phases';
 import { isAccurateFix } from './signal';
+
+/** The average speed of a shorter distance is mostly GPS error. */
+const MIN_AVERAGE_DISTANCE_M = 30;
 
 const coverageSchema = z.object({
   hasAcceptedFix: z.boolean(),
@@ -104,6 +108,12 @@ export function hasFixGap(state: RunState, activeS: number): boolean {
 export function getCurrentSpeedKmh(state: RunState, timeMs: number): number | null {
   if (state.isPaused || hasFixGap(state, getActiveS(state, timeMs))) return null;
   return calculateWindowSpeedKmh(state.paceWindow);
+}
+
+/** Returns the mean speed up to the latest fix, so that a signal gap does not lower it. */
+export function getAverageSpeedKmh({ odometer }: RunState): number | null {
+  if (odometer.distanceM < MIN_AVERAGE_DISTANCE_M) return null;
+  return calculateSpeedKmh(odometer.distanceM, odometer.measuredS);
 }
 
 export function applyRunEvent(state: RunState, event: RunEvent): RunTransition {

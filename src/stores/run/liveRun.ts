@@ -1,7 +1,7 @@
 import { CHECKPOINT_INTERVAL_MS } from '../../domain/checkpoint';
 import type { Fix } from '../../domain/run/fix';
 import { findPhase } from '../../domain/run/phases';
-import { getActiveS, getCurrentSpeedKmh } from '../../domain/run/runMachine';
+import { getActiveS, getAverageSpeedKmh, getCurrentSpeedKmh } from '../../domain/run/runMachine';
 import {
   createRunCheckpoint,
   recordRunEvent,
@@ -27,6 +27,7 @@ export interface RunView {
   /** Null until a fix is accepted. */
   distanceM: number | null;
   speedKmh: number | null;
+  averageSpeedKmh: number | null;
   hasSoundError: boolean;
 }
 
@@ -87,6 +88,7 @@ export function createLiveRun(
       isPaused: state.isPaused,
       distanceM: state.coverage.hasAcceptedFix ? state.odometer.distanceM : null,
       speedKmh: getCurrentSpeedKmh(state, timeMs),
+      averageSpeedKmh: getAverageSpeedKmh(state),
       hasSoundError: sounds.hasFailed(),
     };
   }

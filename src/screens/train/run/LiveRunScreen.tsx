@@ -11,28 +11,28 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { formatDuration } from '../../../domain/duration';
 import { findPhase } from '../../../domain/run/phases';
-import { calculateSpeedKmh } from '../../../domain/units';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
+import type { Quantity } from '../../../i18n/quantityFormatter';
+import { FigureCard } from './FigureCard';
 import { GPS_STYLES, useGpsAction } from './gpsPresentation';
 import { PaceCard } from './PaceCard';
 import { PhaseCard } from './PhaseCard';
 import { RunControls } from './RunControls';
 
-/** The average pace of a shorter distance is mostly GPS error. */
-const MIN_AVERAGE_PACE_DISTANCE_M = 30;
-
 export function LiveRunScreen(): ReactElement {
   const { t } = useTranslation();
+  const isOpen = useAppStore('run', (state) => state.workout.mode === 'open');
   const hasSoundError = useAppStore('run', (state) => state.hasSoundError);
   return (
     <LiveScreen footer={<RunControls />}>
       <StatusBadges />
       <PhaseCard />
+      {isOpen && <DistanceCard />}
       <PaceCard />
-      <Totals />
+      {!isOpen && <TotalsCard />}
       <GpsNotice />
       {hasSoundError && (
         <Notice
@@ -60,30 +60,30 @@ function StatusBadges(): ReactElement {
   );
 }
 
-function Totals(): ReactElement | null {
-  const { t } = useTranslation();
+/** Null for a time-only run. */
+function useDistance(): Quantity | null {
   const formatter = useFormatter();
-  const isOpen = useAppStore('run', (state) => state.workout.mode === 'open');
-  const activeS = useAppStore('run', (state) => state.activeS);
   const distanceM = useAppStore('run', (state) => state.distanceM);
   const isTimeOnly = useAppStore('run', (state) => GPS_STYLES[state.gpsStatus].isTimeOnly);
-  const time = { value: formatDuration(activeS), label: t('common.units.time') };
-  // The phase card of an open run shows its time.
-  if (isTimeOnly && distanceM === null) {
-    return isOpen ? null : (
-      <Card>
-        <MetricRow metrics={[time]} />
-      </Card>
-    );
-  }
+  return isTimeOnly && distanceM === null ? null : formatter.formatDistance(distanceM ?? 0);
+}
 
-  const distance = formatter.formatDistance(distanceM ?? 0);
-  const hasAverage = distanceM !== null && distanceM >= MIN_AVERAGE_PACE_DISTANCE_M && activeS > 0;
-  const pace = formatter.formatPace(hasAverage ? calculateSpeedKmh(distanceM, activeS) : 0);
-  const averagePace = { value: pace.value, label: t('run.averagePace', { unit: pace.label }) };
+function DistanceCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const distance = useDistance();
+  if (!distance) return null;
+  const title = joinFacts([t('run.live.distance'), distance.label]);
+  return <FigureCard tone="neutral" title={title} figure={distance.value} />;
+}
+
+function TotalsCard(): ReactElement {
+  const { t } = useTranslation();
+  const distance = useDistance();
+  const activeS = useAppStore('run', (state) => state.activeS);
+  const time = { value: formatDuration(activeS), label: t('common.units.time') };
   return (
     <Card>
-      <MetricRow metrics={isOpen ? [distance, averagePace] : [time, distance]} />
+      <MetricRow metrics={distance ? [time, distance] : [time]} />
     </Card>
   );
 }

@@ -12,13 +12,14 @@ import { joinFacts } from '../../../i18n/joinFacts';
 import { GPS_STYLES } from './gpsPresentation';
 import { PaceGauge } from './PaceGauge';
 
-/** The current pace against the target. A time-only run shows only its target. */
+/** The current pace against the target, or else the average. A time-only run shows only its target. */
 export function PaceCard(): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const workout = useAppStore('run', (state) => state.workout);
   const phaseType = useAppStore('run', (state) => findPhase(state.workout, state.activeS).type);
   const speedKmh = useAppStore('run', (state) => state.speedKmh);
+  const averageKmh = useAppStore('run', (state) => state.averageSpeedKmh);
   const isTimeOnly = useAppStore('run', (state) => GPS_STYLES[state.gpsStatus].isTimeOnly);
   const targetKmh = workout.mode === 'open' || phaseType === 'free' ? null : workout.targetSpeedKmh;
   const targetLabel = t(phaseType === 'recovery' ? 'run.live.nextTarget' : 'run.live.target');
@@ -34,14 +35,14 @@ export function PaceCard(): ReactElement | null {
     <Card>
       <Row isSpread style={styles.figures}>
         <PaceFigure label={t('run.live.pace')} speedKmh={speedKmh} />
-        {targetKmh !== null && (
-          <View accessible style={styles.target}>
-            <AppText variant="overline" color="textSecondary">
-              {targetLabel}
-            </AppText>
-            <AppText variant="metric">{formatter.formatPace(targetKmh).value}</AppText>
-          </View>
-        )}
+        <View accessible style={styles.reference}>
+          <AppText variant="overline" color="textSecondary">
+            {targetKmh === null ? t('run.live.average') : targetLabel}
+          </AppText>
+          <AppText variant="metric">
+            {formatter.formatPace(targetKmh ?? averageKmh ?? 0).value}
+          </AppText>
+        </View>
       </Row>
       {targetKmh !== null && (
         <PaceGauge speedKmh={phaseType === 'work' ? speedKmh : null} targetSpeedKmh={targetKmh} />
@@ -62,7 +63,7 @@ function PaceFigure({ label, speedKmh }: { label: string; speedKmh: number | nul
           {pace.label}
         </AppText>
       </Row>
-      <AppText variant="display" color={speedKmh === null ? 'textSecondary' : 'text'}>
+      <AppText variant="display" style={speedKmh === null && styles.unknown}>
         {pace.value}
       </AppText>
     </View>
@@ -71,5 +72,6 @@ function PaceFigure({ label, speedKmh }: { label: string; speedKmh: number | nul
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end' },
-  target: { alignItems: 'flex-end', paddingBottom: 4 },
+  unknown: { letterSpacing: 4, opacity: 0.5 },
+  reference: { alignItems: 'flex-end', paddingBottom: 4 },
 });

@@ -6,8 +6,8 @@ import type { RunWorkout } from '../../../domain/workout';
 import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 
-/** The gaps of all segments together stay within this width. */
-const MAX_TOTAL_GAP = 60;
+/** With more phases than this, only the work phases fit. */
+const MAX_SEGMENT_COUNT = 23;
 
 /** One segment per planned phase: thick for work and thin for recovery. */
 export function PhaseProgressBar(props: {
@@ -17,10 +17,12 @@ export function PhaseProgressBar(props: {
   const { workout, activeS } = props;
   const count = countPlannedPhases(workout);
   if (count === 0) return null;
+  const isCrowded = count > MAX_SEGMENT_COUNT;
   return (
-    <View aria-hidden style={[styles.bar, { gap: Math.min(3, MAX_TOTAL_GAP / count) }]}>
+    <View aria-hidden style={[styles.bar, { gap: isCrowded ? 2 : 3 }]}>
       {Array.from({ length: count }, (_, index) => {
         const { type, startS, endS } = getPhase(workout, index);
+        if (isCrowded && type !== 'work') return null;
         const progress = Math.min(1, Math.max(0, (activeS - startS) / (endS - startS)));
         return <Segment key={index} isWork={type === 'work'} progress={progress} />;
       })}

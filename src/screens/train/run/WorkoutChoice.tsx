@@ -12,7 +12,6 @@ import { getPlannedDurationS } from '../../../domain/run/phases';
 import type { RunWorkout } from '../../../domain/workout';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { joinFacts } from '../../../i18n/joinFacts';
 import { describeWorkout } from '../../../i18n/workoutText';
 import { getProtocol } from '../../../library/library';
 
@@ -37,14 +36,11 @@ export function WorkoutChoice({ workout, onChange }: WorkoutChoiceProps): ReactE
 
   function describe(option: RunWorkout): string {
     if (option.mode === 'open') return t('run.setup.openDescription');
-    return joinFacts([
-      describeWorkout(option, t, formatter),
-      option.mode === 'intervals' &&
-        t('run.setup.planWithRecovery', {
-          recovery: formatDuration(option.recoveryS),
-          duration: formatDuration(getPlannedDurationS(option)),
-        }),
-    ]);
+    const description = describeWorkout(option, t, formatter);
+    if (option.mode === 'steady') return description;
+    const recovery = formatDuration(option.recoveryS);
+    const duration = formatDuration(getPlannedDurationS(option));
+    return `${description}\n${t('run.setup.planWithRecovery', { recovery, duration })}`;
   }
 
   if (!onChange || !goal) {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
-import { Row } from '../../../../components/Row';
 import type { ColorRole } from '../../../../theme/colors';
 import { radius, spacing } from '../../../../theme/tokens';
 import { useColors } from '../../../../theme/useColors';
@@ -45,14 +44,14 @@ export function PaceRow({
         </AppText>
       </View>
       {detail !== undefined && (
-        <Row isSpread style={styles.details}>
-          <AppText variant="caption" color="textSecondary">
+        <View style={styles.details}>
+          <AppText variant="caption" color="textSecondary" style={styles.detail}>
             {detail}
           </AppText>
           <AppText variant="badge" color={color}>
             {verdict}
           </AppText>
-        </Row>
+        </View>
       )}
     </View>
   );
@@ -66,5 +65,6 @@ const styles = StyleSheet.create({
   track: { flex: 1, flexDirection: 'row' },
   bar: { height: 12, borderRadius: radius.pill },
   value: { minWidth: 48, fontVariant: ['tabular-nums'] },
-  details: { marginLeft: MARKER_WIDTH + spacing.sm, rowGap: 0 },
+  details: { flexDirection: 'row', gap: spacing.sm, marginLeft: MARKER_WIDTH + spacing.sm },
+  detail: { flex: 1 },
 });

@@ -16,7 +16,7 @@ interface RepeatsCardProps {
   targetSpeedKmh: number;
 }
 
-/** A row per repeat against the target. A time-only run gets the number of repeats it started. */
+/** A row per repeat against the target. A time-only run lists their durations. */
 export function RepeatsCard({ phases, targetSpeedKmh }: RepeatsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -33,10 +33,16 @@ export function RepeatsCard({ phases, targetSpeedKmh }: RepeatsCardProps): React
     : t('common.units.time');
   const freePhase = phases.find((phase) => phase.type === 'free');
 
+  // Hundredths of a kilometre cannot tell one repeat from another.
+  function describeDistance(distanceM: number): string {
+    if (formatter.units === 'imperial') return formatter.formatDistance(distanceM).text;
+    return t('run.summary.metres', { value: formatter.formatNumber(distanceM) });
+  }
+
   function describePhase({ durationS, distanceM }: PhaseResult): string {
     const duration = formatDuration(durationS);
     if (distanceM === null) return duration;
-    return t('run.summary.phase', { distance: formatter.formatDistance(distanceM).text, duration });
+    return t('run.summary.phase', { distance: describeDistance(distanceM), duration });
   }
 
   return (
@@ -57,7 +63,7 @@ export function RepeatsCard({ phases, targetSpeedKmh }: RepeatsCardProps): React
           describePhase(work),
           recovery &&
             t('run.summary.recovery', {
-              detail: formatter.formatDistance(recovery.distanceM ?? 0).text,
+              detail: describeDistance(recovery.distanceM ?? 0),
             }),
         ]);
         return (

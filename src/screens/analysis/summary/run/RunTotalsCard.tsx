@@ -22,22 +22,24 @@ export function RunTotalsCard({ run }: { run: RunSession }): ReactElement {
       ? { ...time, label: t('run.summary.timeOnly') }
       : formatter.formatDistance(distanceM);
 
-  function createPaceMetric(
-    key: 'run.averagePace' | 'run.summary.workPace' | 'run.summary.targetPace',
-    speedKmh: number,
-  ): Metric {
-    const { value, label } = formatter.formatPace(speedKmh);
-    return { value, label: t(key, { unit: label }) };
+  function createPaceMetric(label: string, speedKmh: number): Metric {
+    return { label, value: formatter.formatPace(speedKmh).value };
   }
 
   // The target applies to the work phases only, so it is never set beside the overall average.
   const workPhases = run.phases.filter((phase) => phase.type === 'work');
+  const paceUnit = formatter.formatPace(0).label;
   const paceMetrics =
     workout.mode === 'open'
-      ? [createPaceMetric('run.averagePace', calculatePhaseSpeedKmh(run))]
+      ? [
+          createPaceMetric(
+            t('run.summary.averagePace', { unit: paceUnit }),
+            calculatePhaseSpeedKmh(run),
+          ),
+        ]
       : [
-          createPaceMetric('run.summary.workPace', calculatePhaseSpeedKmh(...workPhases)),
-          createPaceMetric('run.summary.targetPace', workout.targetSpeedKmh),
+          createPaceMetric(t('run.summary.workPace'), calculatePhaseSpeedKmh(...workPhases)),
+          createPaceMetric(t('run.summary.targetPace'), workout.targetSpeedKmh),
         ];
 
   return (
