@@ -73,10 +73,6 @@ async function resolveAccess(
   return isApproximate ? 'approximate' : 'granted';
 }
 
-export function canWatchFixes(access: LocationAccess): boolean {
-  return access === 'granted' || access === 'approximate';
-}
-
 export function createLocationService(): LocationService {
   return {
     getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),

@@ -6,7 +6,7 @@ import { calculateSpeedKmh } from '../units';
 import type { RunWorkout } from '../workout';
 import type { Coordinates } from './fix';
 import { getPhase } from './phases';
-import { findDistanceM, TRACK_INTERVAL_S, type TrackSample } from './track';
+import { createTrackPoint, findDistanceM, TRACK_INTERVAL_S, type TrackSample } from './track';
 
 const RECENT_SAMPLE_COUNT = SUSTAINED_WINDOW_S / TRACK_INTERVAL_S + 2;
 
@@ -70,8 +70,7 @@ export function advanceOdometer(
     odometer.bestSustainedSpeedKmh = findBestSustainedSpeedKmh(odometer, workout, timeS);
 
     if (timeS === pointS) {
-      const roundedM = Math.round(odometer.distanceM * 10) / 10;
-      points.push([timeS, roundedM, position.latitude, position.longitude]);
+      points.push(createTrackPoint(timeS, odometer.distanceM, position));
       odometer.recentSamples = [
         ...odometer.recentSamples.slice(1 - RECENT_SAMPLE_COUNT),
         [timeS, odometer.distanceM],

@@ -1,10 +1,15 @@
 import type { TrackPoint } from '../session';
-import { calculateSpeedSeries, calculateSplits, completeTrack } from './track';
+import { calculateSpeedSeries, calculateSplits, completeTrack, createTrackPoint } from './track';
 
 const TRACK: TrackPoint[] = [
   [250, 1000, null, null],
   [750, 2000, null, null],
 ];
+
+it('rounds a track point to a tenth of a metre', () => {
+  const position = { latitude: 55.95123456, longitude: -3.19123456 };
+  expect(createTrackPoint(5, 16.666, position)).toEqual([5, 16.7, 55.951235, -3.191235]);
+});
 
 describe('calculateSplits', () => {
   it('gives a split per unit and a shorter last one', () => {

@@ -1,5 +1,6 @@
 import type { TrackPoint } from '../session';
 import { calculateSpeedKmh } from '../units';
+import type { Coordinates } from './fix';
 
 export const TRACK_INTERVAL_S = 5;
 /** A shorter last split has no meaningful pace. */
@@ -11,6 +12,17 @@ export type TrackSample = readonly [activeS: number, distanceM: number, ...rest:
 const TIME_INDEX = 0;
 const DISTANCE_INDEX = 1;
 type Axis = typeof TIME_INDEX | typeof DISTANCE_INDEX;
+
+/** Rounds to about 0.1 m, which keeps stored tracks and backups small. */
+export function createTrackPoint(
+  activeS: number,
+  distanceM: number,
+  position: Coordinates,
+): TrackPoint {
+  const roundDegrees = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
+  const roundedM = Math.round(distanceM * 10) / 10;
+  return [activeS, roundedM, roundDegrees(position.latitude), roundDegrees(position.longitude)];
+}
 
 /** Returns the other axis's value where `axis` first reaches `value`, clamped to `samples`. */
 function interpolateSamples(samples: readonly TrackSample[], axis: Axis, value: number): number {

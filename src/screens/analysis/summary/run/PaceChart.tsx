@@ -1,136 +1,126 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../../components/AppText';
+import { Chart, type Axis, type Tick } from '../../../../components/chart/Chart';
+import { createLinePath, createTickValues } from '../../../../components/chart/scale';
 import { Row } from '../../../../components/Row';
 import { formatDuration } from '../../../../domain/duration';
+import { ON_PACE_TOLERANCE } from '../../../../domain/run/pace';
 import { calculateSpeedSeries, type TrackSample } from '../../../../domain/run/track';
-import type { RunSession } from '../../../../domain/session';
+import type { PhaseResult, RunSession } from '../../../../domain/session';
+import { calculatePaceS } from '../../../../domain/units';
+import { SPEED_RANGE_KMH } from '../../../../domain/workout';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { spacing } from '../../../../theme/tokens';
 import { useColors } from '../../../../theme/useColors';
-import { layOutPaceChart } from './paceChartLayout';
 import { SummaryCard } from './SummaryCard';
 
-const PLOT_HEIGHT = 140;
+const CHART_HEIGHT = 200;
 const MAX_POINT_COUNT = 120;
 const MIN_POINT_COUNT = 3;
-const TARGET_DASHES = '5 4';
-const AXIS_LABEL_OVERHANG = 8;
+const MAX_TICK_COUNT = 5;
+const WORK_OPACITY = 0.14;
+const PACE_STEPS_S = [15, 30, 60, 120, 180, 300, 600];
+const TIME_STEPS_S = [15, 30, 60, 120, 180, 300, 600, 900, 1800, 3600, 7200, 43_200];
+
+function createDurationTick(value: number): Tick {
+  return { value, label: formatDuration(value) };
+}
+
+function createTimeAxis(durationS: number): Axis {
+  const values = createTickValues([0, durationS], TIME_STEPS_S, MAX_TICK_COUNT);
+  const ticks = values.filter((value) => value <= durationS).map(createDurationTick);
+  return { domain: [0, durationS], ticks };
+}
+
+/** Faster is higher. The margin keeps a change within the pace tolerance from looking large. */
+function createPaceAxis(pacesS: number[]): Axis {
+  const fastestS = Math.min(...pacesS) * (1 - ON_PACE_TOLERANCE);
+  const slowestS = Math.max(...pacesS);
+  const values = createTickValues([fastestS, slowestS + 1], PACE_STEPS_S, MAX_TICK_COUNT);
+  const ticks = values.filter((value) => value > 0).map(createDurationTick);
+  return { domain: [Math.max(...values), Math.min(...values)], ticks };
+}
+
+function listWorkSpans(phases: PhaseResult[]): { startS: number; endS: number }[] {
+  let endS = 0;
+  return phases.flatMap(({ type, durationS }) => {
+    endS += durationS;
+    return type === 'work' ? [{ startS: endS - durationS, endS }] : [];
+  });
+}
 
 export function PaceChart(props: { run: RunSession; samples: TrackSample[] }): ReactElement | null {
   const { workout, phases, durationS } = props.run;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const colors = useColors();
-  const [width, setWidth] = useState(0);
   const series = calculateSpeedSeries(props.samples, MAX_POINT_COUNT);
   if (series.length < MIN_POINT_COUNT) return null;
 
-  const targetSpeedKmh = workout.mode === 'open' ? null : workout.targetSpeedKmh;
-  const height = PLOT_HEIGHT;
-  const layout = layOutPaceChart({ series, phases, durationS, targetSpeedKmh, width, height });
-  const speedsKmh = series.map(({ speedKmh }) => speedKmh);
+  // The pace of standing still is infinite, so it is drawn at walking pace.
+  const getPaceS = (speedKmh: number): number =>
+    calculatePaceS(Math.max(SPEED_RANGE_KMH.min, speedKmh), formatter.units);
+  const points = series.map(({ activeS, speedKmh }) => ({ x: activeS, y: getPaceS(speedKmh) }));
+  const pacesS = points.map((point) => point.y);
+  const targetS = workout.mode === 'open' ? null : getPaceS(workout.targetSpeedKmh);
+  const reference =
+    targetS === null
+      ? null
+      : { value: targetS, label: t('run.summary.chartTarget', { pace: formatDuration(targetS) }) };
+  const paceAxis = createPaceAxis(pacesS.concat(targetS ?? []));
+  const [slowestS, fastestS] = paceAxis.domain;
+  const workSpans = phases.length > 1 ? listWorkSpans(phases) : [];
+  const unit = formatter.formatPace(0).label;
   const label = t('run.summary.chartLabel', {
-    slowest: formatter.formatPace(Math.min(...speedsKmh)).text,
-    fastest: formatter.formatPace(Math.max(...speedsKmh)).text,
+    slowest: formatDuration(Math.max(...pacesS)),
+    fastest: `${formatDuration(Math.min(...pacesS))} ${unit}`,
   });
 
   return (
-    <SummaryCard title={t('run.summary.pace')} caption={formatter.formatPace(0).label}>
-      <View accessible role="img" aria-label={label} style={styles.chart}>
-        <View style={styles.paceAxis}>
-          {layout.gridSpeedsKmh.map((speedKmh) => (
-            <AxisLabel key={speedKmh} text={formatter.formatPace(speedKmh).value} />
-          ))}
-        </View>
-        <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          <Svg width={width} height={height}>
-            {layout.workBands.map((band, index) => (
-              <Rect key={index} {...band} height={height} fill={colors.runTint} />
-            ))}
-            {[0.5, height / 2, height - 0.5].map((y) => (
-              <Line key={y} x2={width} y1={y} y2={y} stroke={colors.border} />
-            ))}
-            {layout.targetY === null ? (
-              <Path d={layout.areaPath} fill={colors.run} fillOpacity={0.12} />
-            ) : (
-              <TargetLine width={width} y={layout.targetY} />
-            )}
+    <SummaryCard title={t('run.summary.pace')} caption={unit}>
+      <Chart
+        label={label}
+        height={CHART_HEIGHT}
+        xAxis={createTimeAxis(durationS)}
+        yAxis={paceAxis}
+        reference={reference}
+      >
+        {(project) => (
+          <>
+            {workSpans.map(({ startS, endS }) => {
+              const start = project({ x: startS, y: fastestS });
+              const end = project({ x: endS, y: slowestS });
+              const size = { width: end.x - start.x, height: end.y - start.y };
+              return (
+                <Rect key={startS} {...start} {...size} fill={colors.run} opacity={WORK_OPACITY} />
+              );
+            })}
             <Path
-              d={layout.linePath}
+              d={createLinePath(points.map(project))}
               fill="none"
               stroke={colors.run}
               strokeWidth={2.5}
+              strokeLinecap="round"
               strokeLinejoin="round"
             />
-          </Svg>
-          <View style={styles.timeAxis}>
-            {[0, 0.5, 1].map((ratio) => (
-              <AxisLabel key={ratio} text={formatDuration(ratio * durationS)} />
-            ))}
-          </View>
-        </View>
-      </View>
-      {targetSpeedKmh !== null && <Legend targetSpeedKmh={targetSpeedKmh} />}
+          </>
+        )}
+      </Chart>
+      {workSpans.length > 0 && (
+        <Row aria-hidden>
+          <View style={[styles.swatch, { backgroundColor: colors.run }]} />
+          <AppText variant="caption" color="textSecondary">
+            {t('run.summary.chartWork')}
+          </AppText>
+        </Row>
+      )}
     </SummaryCard>
   );
 }
 
-function AxisLabel({ text }: { text: string }): ReactElement {
-  return (
-    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-      {text}
-    </AppText>
-  );
-}
-
-function TargetLine({ width, y }: { width: number; y: number }): ReactElement {
-  const stroke = useColors().text;
-  return (
-    <Line
-      x2={width}
-      y1={y}
-      y2={y}
-      stroke={stroke}
-      strokeWidth={1.5}
-      strokeDasharray={TARGET_DASHES}
-    />
-  );
-}
-
-function Legend({ targetSpeedKmh }: { targetSpeedKmh: number }): ReactElement {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const pace = useFormatter().formatPace(targetSpeedKmh).value;
-  return (
-    <Row style={styles.legend}>
-      <Row>
-        <Svg width={23} height={4}>
-          <TargetLine width={23} y={2} />
-        </Svg>
-        <AxisLabel text={t('run.summary.chartTarget', { pace })} />
-      </Row>
-      <Row>
-        <View style={[styles.swatch, { backgroundColor: colors.runTint }]} />
-        <AxisLabel text={t('run.summary.chartWork')} />
-      </Row>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  paceAxis: {
-    height: PLOT_HEIGHT + 2 * AXIS_LABEL_OVERHANG,
-    marginTop: -AXIS_LABEL_OVERHANG,
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
-  plot: { flex: 1, gap: spacing.sm, overflow: 'hidden' },
-  timeAxis: { flexDirection: 'row', justifyContent: 'space-between' },
-  legend: { columnGap: spacing.lg },
-  swatch: { width: 14, height: 14, borderRadius: 3 },
+  swatch: { width: 14, height: 14, borderRadius: 3, opacity: WORK_OPACITY },
 });
