@@ -30,7 +30,7 @@ export const beep = {
     effortTitle: 'This is a maximal effort',
     effortMessage: 'Stop if you feel unwell.',
     soundNote:
-      'A Formal Test sounds even in silent mode and with the screen locked. A call interrupts it, so turn on Do Not Disturb.',
+      'A Formal Test sounds even in silent mode and with the screen locked. A call or an alert can interrupt it, so turn on Do Not Disturb.',
     start: 'Lane marked, warmed up: start',
     unavailableTitle: 'No Formal Test for this goal',
     unavailableMessage:
@@ -90,8 +90,11 @@ export const beep = {
     more_other: '{{count}} shuttles more than last time',
     fewer_one: '{{count}} shuttle fewer than last time',
     fewer_other: '{{count}} shuttles fewer than last time',
+    onGoal: 'Exactly on your goal',
+    aboveGoal_one: '{{count}} shuttle above your goal',
+    aboveGoal_other: '{{count}} shuttles above your goal',
     same: 'Same as last time',
-    partialTitle: 'The beeps stopped before you did',
+    partialTitle: 'This test was cut short',
     partialMessage: 'This is the last shuttle before the interruption. You may be able to do more.',
     note: 'A direct measurement that you recorded yourself. It is not an official result, and it never feeds your estimate.',
     lowerTitle: 'Tapped Stopped late?',

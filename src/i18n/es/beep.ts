@@ -34,8 +34,8 @@ export const beep: Translation<typeof english> = {
     effortTitle: 'Es un esfuerzo máximo',
     effortMessage: 'Para si te encuentras mal.',
     soundNote:
-      'El test formal suena incluso en silencio y con la pantalla bloqueada. Una llamada lo interrumpe, así que activa No molestar.',
-    start: 'Pista marcada y he calentado: empezar',
+      'El test formal suena incluso en silencio y con la pantalla bloqueada. Una llamada o un aviso pueden interrumpirlo, así que activa No molestar.',
+    start: 'Marqué la pista y calenté: empezar',
     unavailableTitle: 'Este objetivo no tiene test formal',
     unavailableMessage:
       'Sus tiempos exactos no están verificados. Para hacer un test, fija un objetivo personal en el test estándar de 20 m.',
@@ -94,8 +94,11 @@ export const beep: Translation<typeof english> = {
     more_other: '{{count}} tramos más que la última vez',
     fewer_one: '{{count}} tramo menos que la última vez',
     fewer_other: '{{count}} tramos menos que la última vez',
+    onGoal: 'Justo en tu objetivo',
+    aboveGoal_one: '{{count}} tramo por encima del objetivo',
+    aboveGoal_other: '{{count}} tramos por encima del objetivo',
     same: 'Igual que la última vez',
-    partialTitle: 'Los pitidos pararon antes que tú',
+    partialTitle: 'Este test se cortó',
     partialMessage: 'Es el último tramo antes de la interrupción. Quizá puedas hacer más.',
     note: 'Una medición directa que has registrado tú. No es un resultado oficial y nunca influye en tu estimación.',
     lowerTitle: '¿Tocaste He parado tarde?',

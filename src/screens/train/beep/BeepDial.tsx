@@ -5,18 +5,30 @@ import { StyleSheet, View, type Animated } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '../../../components/AppText';
-import { isRunning } from '../../../domain/beep/beepMachine';
+import type { BeepDisplay } from '../../../domain/beep/beepDisplay';
 import { formatDuration } from '../../../domain/duration';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { LiveBeep } from '../../../stores/beep/beepPlayer';
+import type { TextVariant } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 import { ProgressRing } from './ProgressRing';
 import { useAccent, useLiveBeep } from './useLiveBeep';
 
 const MIN_SIZE = 196;
-const MAX_SIZE = 340;
+const MAX_SIZE = 360;
 /** The text must stay inside the ring, and is already large. */
 const MAX_FONT_SCALE = 1.15;
+
+interface DialFacts {
+  phase: BeepDisplay['phase'];
+  isStopped: boolean;
+  level: number;
+  shuttle: number;
+  shuttleCount: number;
+  remainingS: number;
+  nextRepeat: number;
+  repeats: number;
+}
 
 interface DialText {
   label: string;
@@ -24,36 +36,49 @@ interface DialText {
   detail: string;
 }
 
-function getDialText({ display, state }: LiveBeep, t: TFunction): DialText {
+/** Selects only what the dial shows, so that it renders at most once a second. */
+function selectDialFacts({ display, state }: LiveBeep): DialFacts {
   const { level, shuttle, shuttleCount } = display.current;
-  const remainingS = Math.ceil(display.remainingS);
-  if (display.phase === 'recovery') {
-    const { repeats } = state.schedule;
+  const isStopped = state.status === 'paused' || state.status === 'interrupted';
+  return {
+    phase: display.phase,
+    isStopped,
+    level,
+    shuttle,
+    shuttleCount,
+    remainingS: display.phase === 'work' ? 0 : Math.ceil(display.remainingS),
+    nextRepeat: display.repeatIndex + 2,
+    repeats: state.schedule.repeats,
+  };
+}
+
+function getDialText(facts: DialFacts, t: TFunction): DialText {
+  const { phase, isStopped, level, shuttle, shuttleCount, remainingS, nextRepeat, repeats } = facts;
+  if (phase === 'recovery') {
     return {
-      label: t(isRunning(state) ? 'beep.live.recovery' : 'beep.live.paused'),
+      label: t(isStopped ? 'beep.live.paused' : 'beep.live.recovery'),
       figure: formatDuration(remainingS),
-      detail: t('beep.live.nextRepeat', { repeat: display.repeatIndex + 2, repeats }),
-    };
-  }
-  if (display.phase === 'countdown' && isRunning(state)) {
-    return {
-      label: t('beep.live.countdown'),
-      figure: String(remainingS),
-      detail: t('beep.live.goToLine'),
+      detail: t('beep.live.nextRepeat', { repeat: nextRepeat, repeats }),
     };
   }
   const levelText = { label: t('beep.live.level'), figure: String(level) };
-  if (display.phase === 'complete') return { ...levelText, detail: t('beep.live.complete') };
-  if (state.status === 'paused') return { ...levelText, detail: t('beep.live.paused') };
-  return { ...levelText, detail: t('beep.live.shuttle', { shuttle, shuttleCount }) };
+  if (isStopped) return { ...levelText, detail: t('beep.live.paused') };
+  if (phase === 'complete') return { ...levelText, detail: t('beep.live.complete') };
+  if (phase === 'work') {
+    return { ...levelText, detail: t('beep.live.shuttle', { shuttle, shuttleCount }) };
+  }
+  return {
+    label: t('beep.live.countdown'),
+    figure: String(remainingS),
+    detail: t('beep.live.goToLine'),
+  };
 }
 
-function getFigureVariant(
-  figure: string,
-  size: number,
-): 'display' | 'displayLarge' | 'displayHuge' {
-  if (figure.length > 2) return size >= MAX_SIZE && figure.length < 5 ? 'displayLarge' : 'display';
-  return size >= 270 ? 'displayHuge' : 'displayLarge';
+/** Returns the largest style in which `figure` fits a ring of diameter `size`. */
+function getFigureVariant(figure: string, size: number): TextVariant {
+  if (figure.length <= 2) return size >= 270 ? 'displayHuge' : 'displayLarge';
+  if (figure.length <= 4) return size >= 320 ? 'displayLarge' : 'display';
+  return size >= 240 ? 'display' : 'pageTitle';
 }
 
 /** The ring with the level, countdown or recovery inside. It takes the screen's free height. */
@@ -62,10 +87,10 @@ export function BeepDial({ progress }: { progress: Animated.Value }): ReactEleme
   const colors = useColors();
   const accent = useAccent();
   const [size, setSize] = useState(MIN_SIZE);
-  const { label, figure, detail } = useLiveBeep(useShallow((live) => getDialText(live, t)));
-  const isWorking = useLiveBeep(
-    ({ display, state }) => display.phase === 'work' && isRunning(state),
-  );
+  const facts = useLiveBeep(useShallow(selectDialFacts));
+  const { label, figure, detail } = getDialText(facts, t);
+  const isWorking = facts.phase === 'work' && !facts.isStopped;
+  const isCountingDown = facts.phase === 'countdown' && !facts.isStopped;
   return (
     <View
       accessible
@@ -86,6 +111,7 @@ export function BeepDial({ progress }: { progress: Animated.Value }): ReactEleme
         </AppText>
         <AppText
           variant={getFigureVariant(figure, size)}
+          color={isCountingDown ? accent : 'text'}
           style={figure.length <= 2 && styles.figure}
         >
           {figure}

@@ -5,6 +5,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { formatDuration } from '../../../domain/duration';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { TONES } from '../../../theme/colors';
 import { spacing } from '../../../theme/tokens';
@@ -13,7 +14,7 @@ import { useAccent, useLiveBeep } from './useLiveBeep';
 
 const MARKER_SIZE = 32;
 const LINE_WIDTH = 4;
-/** Longer waits, which only a recovery has, show whole seconds. */
+/** Longer waits, which only a recovery has, show minutes and seconds. */
 const MAX_TENTHS_S = 10;
 
 /** The time to the next beep, and where on the lane the beeps expect the runner to be. */
@@ -33,10 +34,16 @@ export function LaneCard({ progress }: { progress: Animated.Value }): ReactEleme
 function RemainingTime(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const seconds = useLiveBeep(({ display: { remainingS } }) =>
-    remainingS > MAX_TENTHS_S ? formatNumber(Math.ceil(remainingS)) : formatNumber(remainingS, 1),
+  const remainingS = useLiveBeep(({ display }) =>
+    display.remainingS > MAX_TENTHS_S
+      ? Math.ceil(display.remainingS)
+      : Math.round(display.remainingS * 10) / 10,
   );
-  return <AppText variant="metric">{t('beep.live.seconds', { seconds })}</AppText>;
+  const text =
+    remainingS > MAX_TENTHS_S
+      ? formatDuration(remainingS)
+      : t('beep.live.seconds', { seconds: formatNumber(remainingS, 1) });
+  return <AppText variant="metric">{text}</AppText>;
 }
 
 function Lane({ progress }: { progress: Animated.Value }): ReactElement {

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/Button';
 import { CenteredContent } from '../../../components/CenteredContent';
 import { EmptyState } from '../../../components/EmptyState';
 import { EVIDENCE_STYLES } from '../../../components/evidence';
@@ -22,7 +23,6 @@ import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../../library/library';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActivityBadge } from './ActivityBadge';
 import { SoundCheck } from './SoundCheck';
-import { StartFooter } from './StartFooter';
 import { StartLevelCard } from './StartLevelCard';
 import { useBeepStart } from './useBeepStart';
 
@@ -38,13 +38,15 @@ function RequestedRhythm({ request }: { request: SessionRequest<RhythmWorkout> }
   const formatter = useFormatter();
   const startRhythm = useAppStore('beep', (state) => state.startRhythm);
   const { status, start } = useBeepStart();
-  useEffect(() => start(() => startRhythm(request)), [start, startRhythm, request]);
+  const startPractice = (): void => start(() => startRhythm(request));
+  const startOnMount = useEffectEvent(startPractice);
+  useEffect(() => startOnMount(), []);
 
   const footer = (
-    <StartFooter
-      label={t('common.retry')}
-      status={status === 'failed' ? status : 'starting'}
-      onPress={() => start(() => startRhythm(request))}
+    <Button
+      label={t(status === 'failed' ? 'common.retry' : 'beep.preparing')}
+      isBusy={status !== 'failed'}
+      onPress={startPractice}
     />
   );
   return (
@@ -80,9 +82,9 @@ function RisingRhythmForm(): ReactElement {
   }
 
   const footer = (
-    <StartFooter
+    <Button
       label={t(stage ? 'beep.rhythmSetup.start' : 'beep.rhythmSetup.chooseLevel')}
-      status={status}
+      isBusy={status === 'starting'}
       isDisabled={!stage}
       onPress={startPractice}
     />

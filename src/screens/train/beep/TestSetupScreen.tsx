@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { CenteredContent } from '../../../components/CenteredContent';
 import { EmptyState } from '../../../components/EmptyState';
@@ -19,7 +20,6 @@ import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../../library/library';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActivityBadge } from './ActivityBadge';
 import { SoundCheck } from './SoundCheck';
-import { StartFooter } from './StartFooter';
 import { useBeepStart } from './useBeepStart';
 
 /** The confirmation before a Formal Test. Its one button states what the user confirms. */
@@ -36,9 +36,9 @@ export function TestSetupScreen({ navigation }: RootScreenProps<'TestSetup'>): R
     return <TestUnavailable onSetGoal={() => navigation.replace('GoalEditor')} />;
   }
   const footer = (
-    <StartFooter
+    <Button
       label={t('beep.testSetup.start')}
-      status={status}
+      isBusy={status === 'starting'}
       onPress={() => start(startTest)}
     />
   );

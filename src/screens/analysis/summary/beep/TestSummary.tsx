@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,6 +36,13 @@ function getTitleKey(
   return isBest ? 'best' : 'recorded';
 }
 
+function describeGoalMargin(toGoalCount: number, t: TFunction): string {
+  if (toGoalCount === 0) return t('beep.testSummary.onGoal');
+  return toGoalCount > 0
+    ? t('beep.toGoal', { count: toGoalCount })
+    : t('beep.testSummary.aboveGoal', { count: -toGoalCount });
+}
+
 export function TestSummary({ test }: { test: TestSession }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -68,9 +76,7 @@ export function TestSummary({ test }: { test: TestSession }): ReactElement {
         {goal && (
           <View>
             <AppText variant="headline" color={isGoalReached ? 'run' : 'text'} align="center">
-              {isGoalReached
-                ? t('beep.goalReached.formalTest')
-                : t('beep.toGoal', { count: toGoalCount })}
+              {describeGoalMargin(toGoalCount, t)}
             </AppText>
             <AppText color="textSecondary" align="center">
               {describeGoalTarget(goal, t, formatter)}
