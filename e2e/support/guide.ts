@@ -10,7 +10,7 @@ export async function openCalibration(page: Page) {
   await press(page, /^Calibrate · /);
 }
 
-export async function setRunnerSpeed(page: Page, speedKmh: number) {
+async function setRunnerSpeed(page: Page, speedKmh: number) {
   await page.evaluate(`turnline.fakes.location.setSpeedKmh(${speedKmh})`);
 }
 
