@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { openTab, press } from './app';
+
+export async function openDataScreen(page: Page) {
+  await openTab(page, 'Settings');
+  await press(page, /^Your data · /);
+}
+
+/** Presses Export and returns the text of the downloaded file. */
+export async function exportBackup(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await press(page, 'Export');
+  return readFile(await (await download).path(), 'utf8');
+}
+
+export async function pickBackup(page: Page, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  const name = 'turnline-backup-2027-01-10.json';
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+}
+
+export async function deleteAllData(page: Page) {
+  await press(page, 'Delete all data');
+  await press(page, 'Delete all');
+}
