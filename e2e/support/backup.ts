@@ -19,7 +19,7 @@ export async function exportBackup(page: Page): Promise<string> {
 export async function pickBackup(page: Page, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await press(page, 'Choose a file');
-  const name = 'turnline-backup-2027-01-10.json';
+  const name = 'turnline-backup-2027-01-13.json';
   await (
     await fileChooser
   ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });

@@ -103,8 +103,8 @@ export const settings = {
         formalTest_other: 'direct tests',
         run_one: 'run',
         run_other: 'runs',
-        beepRhythm_one: 'Beep Rhythm',
-        beepRhythm_other: 'Beep Rhythm',
+        beepRhythm_one: 'rhythm session',
+        beepRhythm_other: 'rhythm sessions',
         goal_one: 'goal',
         goal_other: 'goals',
         practice_one: 'practice',
@@ -133,7 +133,7 @@ export const settings = {
       action: 'Delete all data',
       confirmTitle: 'Delete all your data?',
       confirmMessage:
-        'Your history, routes, goals and settings are erased from this phone. This cannot be undone.\n\nBackups that you exported stay where you saved them. A watch keeps its own history, and sessions that it has not sent yet will still arrive: delete those on the watch.',
+        'Your history, routes, goals and settings are erased from this phone. This cannot be undone.\n\nExported backups and workouts in Apple Health stay. A watch keeps its own history, and sessions that it has not sent yet will still arrive: delete those on the watch.',
       confirm: 'Delete all',
       done: { title: 'All data deleted', message: 'Turnline is back to how it started.' },
       failed: {
@@ -192,12 +192,17 @@ export const settings = {
       storage: {
         title: 'It stays with you',
         message:
-          'Your training is stored on your phone and watch. Turnline shares it only when you export it. Support receives only the mail that you send.',
+          'Your training is stored on your phone and watch. You decide whether to export it, and Support receives only the mail that you send.',
       },
       sensors: {
         title: 'Location and motion',
         message:
           'Location is used only to set up and record a run, and steps are counted only while you calibrate.',
+      },
+      health: {
+        title: 'Apple Health',
+        message:
+          'If you allow it, the watch reads your running distance and saves each session as a workout in Health. You delete those workouts in the Health app.',
       },
       backups: {
         title: 'Your phone’s backups',

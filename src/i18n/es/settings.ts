@@ -107,8 +107,8 @@ export const settings: Translation<typeof english> = {
         formalTest_other: 'tests directos',
         run_one: 'carrera',
         run_other: 'carreras',
-        beepRhythm_one: 'de pitidos',
-        beepRhythm_other: 'de pitidos',
+        beepRhythm_one: 'ritmo de pitidos',
+        beepRhythm_other: 'ritmos de pitidos',
         goal_one: 'objetivo',
         goal_other: 'objetivos',
         practice_one: 'práctica',
@@ -138,7 +138,7 @@ export const settings: Translation<typeof english> = {
       action: 'Eliminar todos los datos',
       confirmTitle: '¿Eliminar todos tus datos?',
       confirmMessage:
-        'Tu historial, rutas, objetivos y ajustes se borrarán de este teléfono. No se puede deshacer.\n\nLas copias que hayas exportado siguen donde las guardaste. El reloj conserva su propio historial, y las sesiones que aún no haya enviado llegarán igualmente: elimínalas en el reloj.',
+        'Tu historial, rutas, objetivos y ajustes se borrarán de este teléfono. No se puede deshacer.\n\nSe conservan las copias exportadas y los entrenos en Salud de Apple. El reloj conserva su propio historial, y las sesiones que aún no haya enviado llegarán igualmente: elimínalas en el reloj.',
       confirm: 'Eliminar todo',
       done: { title: 'Datos eliminados', message: 'Turnline vuelve a estar como al principio.' },
       failed: {
@@ -187,7 +187,7 @@ export const settings: Translation<typeof english> = {
     noGuarantee: {
       title: 'No garantiza el aprobado',
       message:
-        'Turnline es una herramienta de preparación, sin relación con ningún convocante. Los requisitos cambian, y una estimación no es el resultado de un test. Confírmalos con tu convocante.',
+        'Turnline es una herramienta de preparación, sin relación con ningún organizador. Los requisitos cambian, y una estimación no es el resultado de un test. Confírmalos con tu organizador.',
     },
     privacy: 'Privacidad',
     statements: {
@@ -198,12 +198,17 @@ export const settings: Translation<typeof english> = {
       storage: {
         title: 'Se queda contigo',
         message:
-          'Tus entrenamientos se guardan en tu teléfono y tu reloj. Turnline solo los comparte cuando los exportas. Soporte recibe únicamente el correo que tú envías.',
+          'Tus entrenamientos se guardan en tu teléfono y tu reloj. Tú decides si los exportas, y Soporte solo recibe el correo que envías.',
       },
       sensors: {
         title: 'Ubicación y movimiento',
         message:
           'La ubicación solo se usa para preparar y registrar una carrera, y los pasos solo se cuentan mientras calibras.',
+      },
+      health: {
+        title: 'Salud de Apple',
+        message:
+          'Si lo permites, el reloj lee la distancia que corres y guarda cada sesión como entreno en Salud. Esos entrenos se eliminan en la app Salud.',
       },
       backups: {
         title: 'Copias de tu teléfono',

@@ -22,6 +22,7 @@ const PRIVACY_STATEMENTS = [
   { name: 'collection', icon: 'eye-off' },
   { name: 'storage', icon: 'phone-portrait' },
   { name: 'sensors', icon: 'location' },
+  { name: 'health', icon: 'heart' },
   { name: 'backups', icon: 'cloud' },
 ] as const;
 

@@ -18,7 +18,7 @@ import { WatchSyncCard } from './WatchSyncCard';
 /** Each language has its own name, so that its speakers find it in any other. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
 const HAPTIC_STRENGTHS = ['light', 'medium', 'strong'] as const;
-const EXAMPLE_RUN = { distanceM: 5000, speedKmh: 12 };
+const EXAMPLE_RUN = { distanceM: 5000, speedKmh: 10 };
 
 export function SettingsScreen({ navigation }: TabScreenProps<'SettingsHome'>): ReactElement {
   const { t } = useTranslation();

@@ -62,7 +62,7 @@ export function SupportScreen(): ReactElement {
       {currentOutcome && <MailOutcomeNotice outcome={currentOutcome} />}
       <Button
         label={t('settings.support.submit')}
-        icon="mail"
+        icon="mail-outline"
         isBusy={formState.isSubmitting}
         onPress={() => void submitRequest()}
       />
