@@ -55,8 +55,9 @@ it('keeps the ids that stop the watch from resending deleted records', async () 
 
 it('leaves no route or name in the bytes of the database file', async () => {
   const app = await openFilledApp();
-  // export() reopens the file without secure_delete, so only the purge can remove the bytes.
   expect(findPrivateTexts(app)).toEqual(PRIVATE_TEXTS);
+  // Without secure_delete, deleted rows stay in free pages until the file is rewritten.
+  app.services.sqlite.exec('PRAGMA secure_delete = OFF');
 
   await deleteAllData(app);
 
