@@ -6,6 +6,8 @@ import { getDaysAgoMs, storeSessions } from '../support/analysis';
 import { getText, openTab, press, setFault } from '../support/app';
 import { defineScene } from '../support/scenes';
 
+/** A chart is drawn one layout pass after its data arrives. */
+const LAYOUT_DELAY_MS = 500;
 const FIREFIGHTER = { goal: 'gb-scottish-fire' };
 const HISTORY = { sample: 12 };
 
@@ -23,6 +25,8 @@ function defineAnalysisScene(name: string, scene: AnalysisScene) {
     await scene.arrange?.(page);
     await openTab(page, 'Analysis');
     for (const label of scene.presses ?? []) await press(page, label);
+    await page.getByRole('progressbar').last().waitFor({ state: 'hidden' });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
   });
 }
 

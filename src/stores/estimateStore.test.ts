@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { DEFAULT_START_TIME_MS } from '../../dev/fakes/manualClock';
 import { buildGoal, buildRhythm, buildRun, buildTest } from '../../dev/sample/records';
 import {
+  advanceClock,
   createTestServices,
   createTestStores,
   flushPromises,
@@ -10,6 +11,7 @@ import {
 } from '../../dev/testing/testServices';
 import { findEstimate } from '../database/estimates';
 import { selectSessions } from '../database/sessions';
+import { COUNTDOWN_S } from '../domain/audio/cueTrack';
 import type { Session } from '../domain/session';
 
 const DAY_MS = 86_400_000;
@@ -90,6 +92,21 @@ describe('recomputation', () => {
       estimatedLevel: 4,
       basis: { isOutdated: true },
     });
+  });
+
+  it.each([
+    [359, 'noEligibleRun'],
+    [360, 'estimated'],
+  ])('after a recorded run of %p s, has the status %s', async (durationS, expectedStatus) => {
+    const { services, stores, getResult } = await setUp();
+    const { startRun, stopRun } = stores.run.getState();
+
+    startRun({ workout: { mode: 'open' }, haptic: 'off', practiceId: null });
+    await flushPromises();
+    await advanceClock(services.clock, (COUNTDOWN_S + durationS) * 1000);
+    await stopRun();
+
+    expect(await getResult()).toMatchObject({ status: expectedStatus });
   });
 
   it('ignores an ineligible run, however fast', async () => {

@@ -129,7 +129,6 @@ export function Chart({
             {pressedTarget && (
               <Circle cx={pressedTarget.x} cy={pressedTarget.y} r={16} fill={colors.border} />
             )}
-            {children(project)}
             {reference && (
               <ReferenceLine
                 text={reference.label}
@@ -139,6 +138,7 @@ export function Chart({
                 obstacles={projectedTargets}
               />
             )}
+            {children(project)}
           </Svg>
         </View>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Line } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 
 import { useColors } from '../../theme/useColors';
 import { ChartLabel, estimateLabelWidth, LABEL_SIZE } from './ChartLabel';
@@ -48,20 +48,38 @@ function findLabelPosition({
   );
 }
 
+export function DottedLine({ y, xRange }: Pick<ReferenceLineProps, 'y' | 'xRange'>): ReactElement {
+  const [left, right] = xRange;
+  return (
+    <Line
+      x1={left}
+      x2={right}
+      y1={y}
+      y2={y}
+      stroke={useColors().text}
+      strokeWidth={1.5}
+      strokeDasharray="2 4"
+    />
+  );
+}
+
 export function ReferenceLine(props: ReferenceLineProps): ReactElement {
+  const colors = useColors();
   const [left, right] = props.xRange;
+  const position = findLabelPosition(props);
+  const labelWidth = estimateLabelWidth(props.text);
   return (
     <>
-      <Line
-        x1={left}
-        x2={right}
-        y1={props.y}
-        y2={props.y}
-        stroke={useColors().text}
-        strokeWidth={1.5}
-        strokeDasharray="2 4"
+      {/* Hides a gridline that would strike through the label. */}
+      <Rect
+        x={position.anchor === 'start' ? left : right - labelWidth}
+        y={position.y - LABEL_SIZE + 1}
+        width={labelWidth}
+        height={LABEL_SIZE + 2}
+        fill={colors.card}
       />
-      <ChartLabel {...findLabelPosition(props)} text={props.text} color="text" isBold />
+      <DottedLine y={props.y} xRange={props.xRange} />
+      <ChartLabel {...position} text={props.text} color="text" isBold />
     </>
   );
 }

@@ -37,7 +37,7 @@ export const analysis: Translation<typeof english> = {
   week: { current: 'Esta semana', previous: 'Semana pasada', other: 'Semana del {{date}}' },
   meaning: {
     formalTest: 'Medido en una pista de {{shuttleM}} m',
-    run: 'Muestra tu ritmo de carrera',
+    run: 'Muestra tu ritmo',
     poorGpsRun: 'Distancia aproximada, GPS débil',
     timeOnlyRun: 'Solo tiempo, sin GPS',
     eligibleRun: 'Mejores 6 minutos, base de las estimaciones',

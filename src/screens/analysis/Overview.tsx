@@ -26,12 +26,20 @@ export const Overview = memo(function Overview(props: {
 
   switch (props.filter) {
     case 'all': {
-      // With no goal protocol and no test, no run could ever add a point to the chart.
+      // Without a goal protocol, runs add nothing to the level chart, so they get a pace chart.
       const hasLevelChart = hasGoalProtocol || trend.tests.length > 0;
+      const hasPaceChart = !hasGoalProtocol && trend.runs.length > 0;
       const footer = renderToggle(trend.hasOlderTests || (hasEstimates && trend.hasOlderRuns));
       return (
         <>
           {hasLevelChart && <LevelChartCard records={trend} shows="all" footer={footer} />}
+          {hasPaceChart && (
+            <PaceCard
+              runs={trend.runs}
+              hasComparison={false}
+              footer={renderToggle(trend.hasOlderRuns)}
+            />
+          )}
           <EstimateCard />
         </>
       );

@@ -1,34 +1,49 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AppText } from '../../../components/AppText';
+import { DottedLine } from '../../../components/chart/ReferenceLine';
 import { Row } from '../../../components/Row';
 import { spacing } from '../../../theme/tokens';
 import { Series, type SeriesKind } from './Series';
 
 const SWATCH_SIZE = 14;
-const SWATCH_POINTS = [{ x: SWATCH_SIZE / 2, y: SWATCH_SIZE / 2 }];
+const SWATCH_CENTER = SWATCH_SIZE / 2;
 
-export interface LegendEntry {
-  kind: SeriesKind;
-  label: string;
+interface LegendProps {
+  entries: readonly { kind: SeriesKind; label: string }[];
+  /** What the chart's reference line means. */
+  referenceLabel?: string;
 }
 
-export function Legend({ entries }: { entries: readonly LegendEntry[] }): ReactElement {
+export function Legend({ entries, referenceLabel }: LegendProps): ReactElement {
   return (
     <Row aria-hidden style={styles.legend}>
       {entries.map(({ kind, label }) => (
-        <View key={kind} style={styles.entry}>
-          <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
-            <Series kind={kind} points={SWATCH_POINTS} />
-          </Svg>
-          <AppText variant="caption" color="textSecondary" style={styles.label}>
-            {label}
-          </AppText>
-        </View>
+        <LegendEntry key={kind} label={label}>
+          <Series kind={kind} points={[{ x: SWATCH_CENTER, y: SWATCH_CENTER }]} />
+        </LegendEntry>
       ))}
+      {referenceLabel !== undefined && (
+        <LegendEntry label={referenceLabel}>
+          <DottedLine y={SWATCH_CENTER} xRange={[0, SWATCH_SIZE]} />
+        </LegendEntry>
+      )}
     </Row>
+  );
+}
+
+function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.entry}>
+      <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
+        {children}
+      </Svg>
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
   );
 }
 

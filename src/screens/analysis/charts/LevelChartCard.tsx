@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Chart, type ChartTarget } from '../../../components/chart/Chart';
 import { Row } from '../../../components/Row';
+import { getTargetMeaning } from '../../../domain/goal';
 import {
   createLevelTrend,
   type LevelPoint,
@@ -16,7 +17,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../../library/library';
-import { describeTarget } from '../estimate/estimateText';
+import { formatTarget } from '../estimate/estimateText';
 import { useOpenSession } from '../useOpenSession';
 import { Legend } from './Legend';
 import { createLevelAxis } from './levelAxis';
@@ -75,7 +76,8 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
     goal && trend.goalPosition !== null
       ? {
           value: trend.goalPosition,
-          label: t('analysis.level.goal', { target: describeTarget(goal, t, formatter) }),
+          meaning: t(`common.targetMeaning.${getTargetMeaning(goal)}`),
+          label: t('analysis.level.goal', { target: formatTarget(goal, formatter) }),
         }
       : null;
   const positions = [...targets.map(({ y }) => y), ...(reference ? [reference.value] : [])];
@@ -99,10 +101,11 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
         </AppText>
         <Legend
           entries={legendKinds.map((kind) => ({ kind, label: t(`analysis.level.legend.${kind}`) }))}
+          referenceLabel={reference?.meaning}
         />
       </Row>
       <Chart
-        label={joinFacts([title, reference?.label, testText, estimateText])}
+        label={joinFacts([title, reference?.label, reference?.meaning, testText, estimateText])}
         height={targets.length === 0 ? 130 : 180}
         xAxis={createTimeAxis(
           targets.map(({ x }) => x),

@@ -24,16 +24,18 @@ const MIN_PLOTTED_SPEED_KMH = 3;
 interface PaceCardProps {
   /** Newest first. */
   runs: readonly EligibleRun[];
+  /** False beside an estimate card that already compares the two paces. */
+  hasComparison?: boolean;
   footer: ReactNode;
 }
 
 /** The best six-minute pace of each eligible run, against the readiness pace. */
-export function PaceCard({ runs, footer }: PaceCardProps): ReactElement {
+export function PaceCard({ runs, hasComparison = true, footer }: PaceCardProps): ReactElement {
   const { t } = useTranslation();
   const result = useAppStore('estimate', (state) => state.result);
   return (
     <Card title={t('analysis.pace.title')}>
-      {result && <PaceComparison goal={result.goal} basis={result.basis} />}
+      {hasComparison && result && <PaceComparison goal={result.goal} basis={result.basis} />}
       {runs.length > 0 ? (
         <PaceChart runs={runs} />
       ) : (

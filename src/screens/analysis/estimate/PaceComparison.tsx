@@ -49,10 +49,11 @@ export function PaceComparison({ goal, basis }: PaceComparisonProps): ReactEleme
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isIllustrative = goal?.protocolId === null;
-  const createMetric = (speedKmh: number, label: string): Metric => ({
-    value: formatter.formatPace(speedKmh).text,
-    label,
-  });
+
+  function createMetric(speedKmh: number, name: string): Metric {
+    const { value, label: unit } = formatter.formatPace(speedKmh);
+    return { value, label: `${unit}\n${name}` };
+  }
 
   const metrics: Metric[] = [];
   if (basis) {

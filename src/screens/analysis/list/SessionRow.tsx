@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { TouchableCard } from '../../../components/Card';
 import { EVIDENCE_STYLES } from '../../../components/evidence';
-import { IconTile } from '../../../components/Icon';
+import { Icon, IconTile } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { getCalendarDate, type CalendarDate } from '../../../domain/calendar';
 import type { HistoryFilter } from '../../../domain/history';
@@ -32,7 +32,7 @@ export const SessionRow = memo(function SessionRow({
   const openSession = useOpenSession();
   const { icon, tone } = EVIDENCE_STYLES[session.kind];
   const title = t(`common.evidence.${session.kind}`);
-  const { value, meaning } = describeSession(session, filter, t, formatter);
+  const { value, isDuration, meaning } = describeSession(session, filter, t, formatter);
   const subtitle = joinFacts([
     formatter.formatDay(getCalendarDate(session.startedAt), today),
     session.interrupted && t('common.summary.interrupted'),
@@ -49,7 +49,10 @@ export const SessionRow = memo(function SessionRow({
       <View style={styles.text}>
         <Row isSpread style={styles.titleRow}>
           <AppText variant="headline">{title}</AppText>
-          <AppText variant="metricSmall">{value}</AppText>
+          <Row style={styles.value}>
+            {isDuration && <Icon name="time-outline" size={16} color="textSecondary" />}
+            <AppText variant="metricSmall">{value}</AppText>
+          </Row>
         </Row>
         <AppText variant="caption" color="textSecondary">
           {subtitle}
@@ -63,4 +66,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.md },
   text: { flex: 1 },
   titleRow: { rowGap: 0 },
+  value: { gap: spacing.xs },
 });

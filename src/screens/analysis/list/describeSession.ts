@@ -9,6 +9,8 @@ import { getProtocol } from '../../../library/library';
 
 interface SessionDescription {
   value: string;
+  /** A duration has no unit, so it needs an icon to not be read as a level and shuttle. */
+  isDuration?: boolean;
   /** What `value` demonstrates. */
   meaning: string;
 }
@@ -19,7 +21,11 @@ function describeRun(
   formatter: Formatter,
 ): SessionDescription {
   if (distanceM === null) {
-    return { value: formatDuration(durationS), meaning: t('analysis.meaning.timeOnlyRun') };
+    return {
+      value: formatDuration(durationS),
+      isDuration: true,
+      meaning: t('analysis.meaning.timeOnlyRun'),
+    };
   }
   return {
     value: formatter.formatDistance(distanceM).text,
@@ -49,6 +55,7 @@ export function describeSession(
     case 'beepRhythm':
       return {
         value: formatDuration(session.durationS),
+        isDuration: true,
         meaning: t('analysis.meaning.beepRhythm'),
       };
     case 'run':
