@@ -7,7 +7,7 @@ import { useColors } from '../../theme/useColors';
 import type { Point } from './scale';
 
 export const LABEL_SIZE = 12;
-const CHARACTER_WIDTH = 6.5;
+const CHARACTER_WIDTH = 7.5;
 
 interface ChartLabelProps extends Point {
   text: string;

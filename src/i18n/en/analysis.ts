@@ -56,7 +56,7 @@ export const analysis = {
     title: { levelShuttle: 'Level over time', laps: 'Laps over time', stages: 'Stages over time' },
     legend: {
       test: 'Test',
-      estimate: 'Estimate',
+      estimate: 'Estimate with turns',
       interrupted: 'Interrupted',
       otherTest: 'Other test',
     },
@@ -73,7 +73,11 @@ export const analysis = {
     otherTests: 'Squares are other tests, whose levels cannot be compared: {{names}}.',
     noGoalLine: 'Your goal is not drawn, because its test may use different speeds.',
   },
-  distance: { title: 'Weekly distance', week: 'Week of {{date}}: {{distance}}' },
+  distance: {
+    title: 'Weekly distance',
+    week: 'Week of {{date}}: {{distance}}',
+    empty: 'No distance in the last {{weekCount}} weeks. Runs with GPS will appear here.',
+  },
   pace: {
     title: 'Best 6-minute pace',
     best: 'Best in 28 days',
@@ -94,6 +98,7 @@ export const analysis = {
   estimate: {
     badge: 'Estimate, not a test result',
     confidence: { low: 'Low confidence', medium: 'Medium confidence' },
+    outdated: 'Out of date',
     headline: {
       levelShuttle: 'About {{level}}',
       laps: 'About {{level}}',

@@ -63,7 +63,7 @@ export const analysis: Translation<typeof english> = {
     },
     legend: {
       test: 'Test',
-      estimate: 'Estimación',
+      estimate: 'Estimación con giros',
       interrupted: 'Interrumpido',
       otherTest: 'Otro test',
     },
@@ -80,7 +80,12 @@ export const analysis: Translation<typeof english> = {
     otherTests: 'Los cuadrados son otros tests, cuyos niveles no son comparables: {{names}}.',
     noGoalLine: 'Tu objetivo no se dibuja porque su test puede usar otras velocidades.',
   },
-  distance: { title: 'Distancia semanal', week: 'Semana del {{date}}: {{distance}}' },
+  distance: {
+    title: 'Distancia semanal',
+    week: 'Semana del {{date}}: {{distance}}',
+    empty:
+      'Sin distancia en las últimas {{weekCount}} semanas. Aquí aparecerán las carreras con GPS.',
+  },
   pace: {
     title: 'Mejor ritmo en 6 minutos',
     best: 'Mejor en 28 días',
@@ -100,6 +105,7 @@ export const analysis: Translation<typeof english> = {
   estimate: {
     badge: 'Estimación, no un resultado',
     confidence: { low: 'Confianza baja', medium: 'Confianza media' },
+    outdated: 'Desactualizada',
     headline: {
       levelShuttle: 'En torno al {{level}}',
       laps: 'Unos {{level}}',

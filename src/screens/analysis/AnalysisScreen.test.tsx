@@ -145,6 +145,24 @@ describe('the estimate card', () => {
   });
 });
 
+describe('weekly distance', () => {
+  it('gives the total of the current week', async () => {
+    await openAnalysis([buildRun({ distanceM: 2000 }), buildRun({ distanceM: 1500 })]);
+
+    await press('Runs');
+
+    expect(await screen.findByLabelText('3.50 km This week')).toBeOnTheScreen();
+  });
+
+  it('explains eight weeks without a distance', async () => {
+    await openAnalysis([buildRun({ startedAt: DEFAULT_START_TIME_MS - 60 * DAY_MS })]);
+
+    await press('Runs');
+
+    expect(await screen.findByText(/^No distance in the last 8 weeks/)).toBeOnTheScreen();
+  });
+});
+
 describe('the pace card', () => {
   it.each([
     ['metric', /^You are 0:40 min\/km slower/],

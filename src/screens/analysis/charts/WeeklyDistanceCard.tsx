@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Chart, type Projection } from '../../../components/chart/Chart';
 import { ChartLabel } from '../../../components/chart/ChartLabel';
@@ -35,6 +36,13 @@ export function WeeklyDistanceCard(): ReactElement {
 function WeeklyDistances({ weeks }: { weeks: readonly WeeklyDistance[] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  if (weeks.every((week) => week.distanceM === 0)) {
+    return (
+      <AppText color="textSecondary">
+        {t('analysis.distance.empty', { weekCount: weeks.length })}
+      </AppText>
+    );
+  }
   const metrics = weeks.slice(-2).map(({ distanceM }, index) => ({
     value: formatter.formatDistance(distanceM).text,
     label: t(index === 0 ? 'analysis.week.previous' : 'analysis.week.current'),
@@ -56,7 +64,7 @@ function WeeklyDistances({ weeks }: { weeks: readonly WeeklyDistance[] }): React
         label={joinFacts([t('analysis.distance.title'), ...weekTexts])}
         height={140}
         xAxis={{ domain: [-0.2, weeks.length - 0.8], ticks }}
-        yAxis={{ domain: [0, Math.max(1, ...weeks.map((week) => week.distanceM))], ticks: [] }}
+        yAxis={{ domain: [0, Math.max(...weeks.map((week) => week.distanceM))], ticks: [] }}
       >
         {(project) =>
           weeks.map(({ weekStart, distanceM }, index) => (

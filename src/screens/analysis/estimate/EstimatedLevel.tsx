@@ -35,7 +35,10 @@ export function EstimatedLevel({ estimate }: EstimatedLevelProps): ReactElement 
       <Row isSpread>
         <Badge label={t('analysis.estimate.badge')} {...EVIDENCE_STYLES.estimate} />
         <AppText variant="caption" color="textSecondary">
-          {t(`analysis.estimate.confidence.${confidence}`)}
+          {joinFacts([
+            t(`analysis.estimate.confidence.${confidence}`),
+            basis.isOutdated && t('analysis.estimate.outdated'),
+          ])}
         </AppText>
       </Row>
       <View style={styles.text}>

@@ -55,14 +55,11 @@ export function PaceComparison({ goal, basis }: PaceComparisonProps): ReactEleme
     return { value, label: `${unit}\n${name}` };
   }
 
-  const metrics: Metric[] = [];
-  if (basis) {
-    const { startedAt, bestSustainedSpeedKmh } = basis.bestRun;
-    const label = basis.isOutdated
-      ? formatter.formatDate(getCalendarDate(startedAt))
-      : t('analysis.pace.best');
-    metrics.push(createMetric(bestSustainedSpeedKmh, label));
-  }
+  const bestName = basis?.isOutdated
+    ? formatter.formatDate(getCalendarDate(basis.bestRun.startedAt))
+    : t('analysis.pace.best');
+  // Without a run the best pace is a dash, so that the readiness pace is not taken for it.
+  const metrics = [createMetric(basis?.bestRun.bestSustainedSpeedKmh ?? 0, bestName)];
   if (goal) {
     const label = t(isIllustrative ? 'analysis.pace.illustrative' : 'analysis.pace.readiness');
     metrics.push(createMetric(getReadinessSpeedKmh(goal), label));
@@ -73,7 +70,7 @@ export function PaceComparison({ goal, basis }: PaceComparisonProps): ReactEleme
   ];
   return (
     <>
-      {metrics.length > 0 && <MetricRow metrics={metrics} />}
+      <MetricRow metrics={metrics} />
       <AppText color="textSecondary">{sentences.filter(Boolean).join(' ')}</AppText>
     </>
   );
