@@ -3,7 +3,7 @@ import type { Goal } from './goal';
 import { findStageForSpeed, type Protocol } from './protocol';
 
 export const ESTIMATE_WINDOW_MS = 28 * 86_400_000;
-export const MEDIUM_CONFIDENCE_RUN_COUNT = 3;
+const MEDIUM_CONFIDENCE_RUN_COUNT = 3;
 
 /** The part of an eligible run that an estimate uses. */
 export interface EligibleRun {

@@ -30,7 +30,7 @@ export interface TestPoint extends LevelPoint {
 }
 
 /** The tests of one protocol, oldest first. */
-export interface TestSeries {
+interface TestSeries {
   protocol: Protocol;
   completed: TestPoint[];
   /** An interrupted test is only a lower bound, so no line passes through it. */
