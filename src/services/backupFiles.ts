@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** Null when the file is larger than `maxByteCount`, and was therefore not read. */
   text: string | null;
