@@ -8,7 +8,7 @@ import type { Fix } from '../domain/run/fix';
 export type LocationAccess = 'granted' | 'approximate' | 'undetermined' | 'denied' | 'servicesOff';
 
 /** Text of the notification that Android shows while it records in the background. */
-export interface RecordingNotification {
+interface RecordingNotification {
   title: string;
   body: string;
 }

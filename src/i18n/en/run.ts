@@ -121,7 +121,7 @@ export const run = {
     targetPace: 'target',
     quality: { good: 'GPS good', poor: 'GPS poor' },
     pace: 'Pace',
-    chartLabel: 'Pace over the run, from {{slowest}} to {{fastest}}',
+    chartLabel: 'Pace over the run. Fastest: {{fastest}}',
     chartTarget: 'Target {{pace}}',
     chartWork: 'Work',
     best: 'Best 6 minutes',

@@ -126,7 +126,7 @@ export const run: Translation<typeof english> = {
     targetPace: 'objetivo',
     quality: { good: 'GPS bueno', poor: 'GPS deficiente' },
     pace: 'Ritmo',
-    chartLabel: 'Ritmo durante la carrera, de {{slowest}} a {{fastest}}',
+    chartLabel: 'Ritmo durante la carrera. El más rápido: {{fastest}}',
     chartTarget: 'Objetivo {{pace}}',
     chartWork: 'Esfuerzo',
     best: 'Mejores 6 minutos',

@@ -34,7 +34,7 @@ export function LiveRunScreen(): ReactElement {
       <PaceCard />
       {!isOpen && <TotalsCard />}
       <GpsNotice />
-      {hasSoundError && (
+      {hasSoundError && !isOpen && (
         <Notice
           kind="error"
           title={t('run.live.soundFailedTitle')}

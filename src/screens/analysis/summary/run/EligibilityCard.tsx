@@ -37,7 +37,6 @@ export function EligibilityCard({ run }: { run: RunSession }): ReactElement {
           title={t('run.summary.best')}
           subtitle={joinFacts([
             formatter.formatPace(bestSpeedKmh).text,
-            formatter.formatSpeed(bestSpeedKmh).text,
             formatter.formatDistance((bestSpeedKmh / 3.6) * SUSTAINED_WINDOW_S).text,
           ])}
         />

@@ -4,44 +4,48 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../../components/AppText';
-import { Chart, type Axis, type Tick } from '../../../../components/chart/Chart';
-import { createLinePath, createTickValues } from '../../../../components/chart/scale';
+import { Chart, type Axis } from '../../../../components/chart/Chart';
+import { createLinePath, createTickValues, type Extent } from '../../../../components/chart/scale';
+import { Icon } from '../../../../components/Icon';
 import { Row } from '../../../../components/Row';
 import { formatDuration } from '../../../../domain/duration';
-import { ON_PACE_TOLERANCE } from '../../../../domain/run/pace';
 import { calculateSpeedSeries, type TrackSample } from '../../../../domain/run/track';
 import type { PhaseResult, RunSession } from '../../../../domain/session';
-import { calculatePaceS } from '../../../../domain/units';
+import { calculatePaceS, type UnitSystem } from '../../../../domain/units';
 import { SPEED_RANGE_KMH } from '../../../../domain/workout';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { spacing } from '../../../../theme/tokens';
 import { useColors } from '../../../../theme/useColors';
 import { SummaryCard } from './SummaryCard';
 
 const CHART_HEIGHT = 200;
 const MAX_POINT_COUNT = 120;
 const MIN_POINT_COUNT = 3;
-const MAX_TICK_COUNT = 5;
+const MAX_TICK_COUNT = 6;
+const AXIS_MARGIN_RATIO = 0.06;
+/** Standing still has an infinite pace, so the axis ends at this ratio of its top speed. */
+const MIN_SPEED_RATIO = 0.4;
 const WORK_OPACITY = 0.14;
-const PACE_STEPS_S = [15, 30, 60, 120, 180, 300, 600];
+const PACE_STEPS_S = [10, 15, 30, 60, 120, 180, 300, 600];
 const TIME_STEPS_S = [15, 30, 60, 120, 180, 300, 600, 900, 1800, 3600, 7200, 43_200];
 
-function createDurationTick(value: number): Tick {
-  return { value, label: formatDuration(value) };
+/** `domain` is in seconds, in either order. */
+function createDurationAxis(domain: Extent, stepsS: number[]): Axis {
+  const [minS, maxS] = [Math.min(...domain), Math.max(...domain)];
+  const ticks = createTickValues([minS, maxS], stepsS, MAX_TICK_COUNT)
+    .filter((value) => value >= minS && value <= maxS)
+    .map((value) => ({ value, label: formatDuration(value) }));
+  return { domain, ticks };
 }
 
-function createTimeAxis(durationS: number): Axis {
-  const values = createTickValues([0, durationS], TIME_STEPS_S, MAX_TICK_COUNT);
-  const ticks = values.filter((value) => value <= durationS).map(createDurationTick);
-  return { domain: [0, durationS], ticks };
-}
-
-/** Faster is higher. The margin keeps a change within the pace tolerance from looking large. */
-function createPaceAxis(pacesS: number[]): Axis {
-  const fastestS = Math.min(...pacesS) * (1 - ON_PACE_TOLERANCE);
-  const slowestS = Math.max(...pacesS);
-  const values = createTickValues([fastestS, slowestS + 1], PACE_STEPS_S, MAX_TICK_COUNT);
-  const ticks = values.filter((value) => value > 0).map(createDurationTick);
-  return { domain: [Math.max(...values), Math.min(...values)], ticks };
+/** Returns the slowest and the fastest pace of the axis, with a margin so that noise looks small. */
+function getPaceDomain(speedsKmh: number[], units: UnitSystem): Extent {
+  const maxKmh = Math.max(SPEED_RANGE_KMH.min, ...speedsKmh) * (1 + AXIS_MARGIN_RATIO);
+  const minKmh = Math.max(
+    maxKmh * MIN_SPEED_RATIO,
+    Math.min(...speedsKmh) * (1 - AXIS_MARGIN_RATIO),
+  );
+  return [calculatePaceS(minKmh, units), calculatePaceS(maxKmh, units)];
 }
 
 function listWorkSpans(phases: PhaseResult[]): { startS: number; endS: number }[] {
@@ -60,33 +64,26 @@ export function PaceChart(props: { run: RunSession; samples: TrackSample[] }): R
   const series = calculateSpeedSeries(props.samples, MAX_POINT_COUNT);
   if (series.length < MIN_POINT_COUNT) return null;
 
-  // The pace of standing still is infinite, so it is drawn at walking pace.
+  const { units, formatPace } = formatter;
+  const targetKmh = workout.mode === 'open' ? null : workout.targetSpeedKmh;
+  const speedsKmh = series.map(({ speedKmh }) => speedKmh);
+  const paceDomain = getPaceDomain(speedsKmh.concat(targetKmh ?? []), units);
+  const [slowestS, fastestS] = paceDomain;
   const getPaceS = (speedKmh: number): number =>
-    calculatePaceS(Math.max(SPEED_RANGE_KMH.min, speedKmh), formatter.units);
+    Math.min(slowestS, calculatePaceS(speedKmh, units));
   const points = series.map(({ activeS, speedKmh }) => ({ x: activeS, y: getPaceS(speedKmh) }));
-  const pacesS = points.map((point) => point.y);
-  const targetS = workout.mode === 'open' ? null : getPaceS(workout.targetSpeedKmh);
-  const reference =
-    targetS === null
-      ? null
-      : { value: targetS, label: t('run.summary.chartTarget', { pace: formatDuration(targetS) }) };
-  const paceAxis = createPaceAxis(pacesS.concat(targetS ?? []));
-  const [slowestS, fastestS] = paceAxis.domain;
   const workSpans = phases.length > 1 ? listWorkSpans(phases) : [];
-  const unit = formatter.formatPace(0).label;
-  const label = t('run.summary.chartLabel', {
-    slowest: formatDuration(Math.max(...pacesS)),
-    fastest: `${formatDuration(Math.min(...pacesS))} ${unit}`,
-  });
+  const fastestPace = formatPace(Math.max(...speedsKmh));
 
   return (
-    <SummaryCard title={t('run.summary.pace')} caption={unit}>
+    <SummaryCard title={t('run.summary.pace')} caption={fastestPace.label}>
       <Chart
-        label={label}
+        label={t('run.summary.chartLabel', { fastest: fastestPace.text })}
         height={CHART_HEIGHT}
-        xAxis={createTimeAxis(durationS)}
-        yAxis={paceAxis}
-        reference={reference}
+        xAxis={createDurationAxis([0, durationS], TIME_STEPS_S)}
+        yAxis={createDurationAxis(paceDomain, PACE_STEPS_S)}
+        // The line would run through a label, so the legend names the target.
+        reference={targetKmh === null ? null : { value: getPaceS(targetKmh), label: '' }}
       >
         {(project) => (
           <>
@@ -109,18 +106,36 @@ export function PaceChart(props: { run: RunSession; samples: TrackSample[] }): R
           </>
         )}
       </Chart>
-      {workSpans.length > 0 && (
-        <Row aria-hidden>
+      {targetKmh !== null && <Legend targetKmh={targetKmh} hasWorkSpans={workSpans.length > 0} />}
+    </SummaryCard>
+  );
+}
+
+function Legend(props: { targetKmh: number; hasWorkSpans: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const pace = useFormatter().formatPace(props.targetKmh).value;
+  return (
+    <Row aria-hidden style={styles.legend}>
+      <Row>
+        <Icon name="ellipsis-horizontal" size={16} />
+        <AppText variant="caption" color="textSecondary">
+          {t('run.summary.chartTarget', { pace })}
+        </AppText>
+      </Row>
+      {props.hasWorkSpans && (
+        <Row>
           <View style={[styles.swatch, { backgroundColor: colors.run }]} />
           <AppText variant="caption" color="textSecondary">
             {t('run.summary.chartWork')}
           </AppText>
         </Row>
       )}
-    </SummaryCard>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  legend: { columnGap: spacing.lg },
   swatch: { width: 14, height: 14, borderRadius: 3, opacity: WORK_OPACITY },
 });
