@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { withInfoPlist, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { z } from 'zod';
 
 import { version } from './package.json';
@@ -127,4 +127,11 @@ const withoutBackgroundFetch: ConfigPlugin = (baseConfig) =>
     return modConfig;
   });
 
-export default withoutBackgroundFetch(config);
+/** With a source map to hold its debug information, Hermes leaves that out of the bytecode. */
+const withReleaseSourceMap: ConfigPlugin = (baseConfig) =>
+  withXcodeProject(baseConfig, (modConfig) => {
+    modConfig.modResults.addBuildProperty('SOURCEMAP_FILE', 'ios/main.jsbundle.map', 'Release');
+    return modConfig;
+  });
+
+export default withReleaseSourceMap(withoutBackgroundFetch(config));

@@ -29,7 +29,7 @@ function measureExport(outputDirectory: string, platform: 'ios' | 'android'): nu
 function findSizeFailures(): string[] {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'turnline-export-'));
   try {
-    // No source map: Hermes then keeps its debug information in the bytecode, as it does in Xcode.
+    // With no source map the bytecode keeps its debug information, so this is an upper bound.
     const exportArguments = [
       'export',
       '-p',

@@ -90,6 +90,8 @@ function createPhoneChecks(projectRoot: string): Checks {
         [infoPlist.CFBundleShortVersionString, infoPlist.CFBundleVersion],
         [version, CHECK_SETTINGS.buildNumber],
       ),
+    'iOS releases write a source map': () =>
+      assert.equal(target.getBuildSetting('SOURCEMAP_FILE'), 'ios/main.jsbundle.map'),
     'iOS builds and embeds the watch app': () => {
       assertSameItems(target.listDependencyNames(), [WATCH_TARGET]);
       assertSameItems(target.listPhaseFiles('Embed Watch Content'), [`${WATCH_TARGET}.app`]);

@@ -65,7 +65,10 @@ export function createFakeWatchLinkModule(
       const { receipts }: { receipts: Receipt[] } = JSON.parse(ackMessage);
       for (const receipt of receipts) if (!hasLaterRevision(receipt)) inbox.delete(receipt.id);
     },
-    clearInbox: async () => inbox.clear(),
+    async clearInbox() {
+      inbox.clear();
+      emitEvent('onChange');
+    },
     async sendMessages(messages) {
       assertActive();
       queueMessages(messages);

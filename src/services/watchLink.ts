@@ -20,7 +20,7 @@ interface WatchLink {
 /** The connection, and what the phone tells the watch. */
 interface WatchChannel {
   getConnection(): WatchConnection;
-  /** Calls `listener` when the connection changes or a record arrives. Returns the unsubscriber. */
+  /** Calls `listener` when the connection or the inbox changes. Returns the unsubscriber. */
   subscribe(listener: () => void): () => void;
   /** Calls `listener` with each queued message that reaches the watch. Returns the unsubscriber. */
   subscribeToDeliveries(listener: (message: PhoneMessage) => void): () => void;
