@@ -7,7 +7,7 @@ import {
 } from '../../src/services/audio';
 import { startInterval, type CancelTimer, type Clock } from '../../src/services/clock';
 
-export interface FakePlayback extends Playback {
+interface FakePlayback extends Playback {
   track: CueTrack;
   options: PlaybackOptions;
   volume: number;

@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { createManualClock } from '../../dev/fakes/manualClock';
+import { flushPromises } from '../../dev/testing/testServices';
 import { createRepeatTrack } from '../domain/audio/cueTrack';
 import { createWavHeader } from '../domain/audio/wav';
 import { createAudioService, type PlaybackOptions } from './audio';
@@ -51,8 +52,6 @@ function setUp() {
     });
   return { clock, audio, player: players[0], nextPlayer: players[1], onStatus, loadTrack };
 }
-
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -161,6 +160,19 @@ test('finishing keeps the track until the end sound is over', async () => {
 test('a single sound does not change the mode of a playing track', async () => {
   const { audio, nextPlayer, loadTrack } = setUp();
   await loadTrack('doNotMix');
+
+  const playing = audio.playSound('shuttle', 1);
+  nextPlayer.emit({ didJustFinish: true });
+  await playing;
+
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a single sound does not change the mode of a track that is still loading', async () => {
+  const { audio, player, nextPlayer, loadTrack } = setUp();
+  player.isLoaded = false;
+  void loadTrack('doNotMix');
+  await flushPromises();
 
   const playing = audio.playSound('shuttle', 1);
   nextPlayer.emit({ didJustFinish: true });

@@ -52,7 +52,7 @@ export interface PlaybackOptions {
   onStatus: () => void;
 }
 
-export interface PlaybackStatus {
+interface PlaybackStatus {
   /** Session time (see `CueTrack`): negative in the countdown, and counted across repeats. */
   positionS: number;
   /** False before playback starts, and after a call or lost headphones paused it. */
@@ -134,6 +134,7 @@ function releasePlayer(player: AudioPlayer): void {
 
 export function createAudioService(clock: Clock, storage: AudioStorage): AudioService {
   let activePlayback: Playback | null = null;
+  let isLoadingTrack = false;
 
   async function readSoundFile(sound: SoundName): Promise<Uint8Array> {
     const asset = await Asset.fromModule(SOUND_MODULES[sound]).downloadAsync();
@@ -141,7 +142,8 @@ export function createAudioService(clock: Clock, storage: AudioStorage): AudioSe
   }
 
   async function playSound(sound: SoundName, volume: number): Promise<void> {
-    if (!activePlayback) await setAudioMode('mixWithOthers');
+    // A track's mode has priority: a sound check can still be playing when a test starts.
+    if (!activePlayback && !isLoadingTrack) await setAudioMode('mixWithOthers');
     const player = createAudioPlayer(SOUND_MODULES[sound]);
     try {
       player.volume = volume;
@@ -215,7 +217,7 @@ export function createAudioService(clock: Clock, storage: AudioStorage): AudioSe
     return playback;
   }
 
-  async function loadTrack(track: CueTrack, options: PlaybackOptions): Promise<Playback> {
+  async function openTrack(track: CueTrack, options: PlaybackOptions): Promise<Playback> {
     activePlayback?.release();
     const uri = storage.writeTrack(renderWav(track, await loadSoundBank(readSoundFile)));
     await setAudioMode(options.interruptionMode);
@@ -235,6 +237,13 @@ export function createAudioService(clock: Clock, storage: AudioStorage): AudioSe
     }
     activePlayback = createPlayback(player, track, options.onStatus);
     return activePlayback;
+  }
+
+  function loadTrack(track: CueTrack, options: PlaybackOptions): Promise<Playback> {
+    isLoadingTrack = true;
+    return openTrack(track, options).finally(() => {
+      isLoadingTrack = false;
+    });
   }
 
   return { loadTrack, playSound };

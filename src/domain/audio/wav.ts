@@ -3,7 +3,7 @@ import { COUNTDOWN_S, SOUND_NAMES, type CueTrack, type SoundName } from './cueTr
 /** Every tone is below 3 kHz, and a full test takes 21 MB. One sample lasts 0.125 ms. */
 export const SAMPLE_RATE_HZ = 8000;
 export const BYTES_PER_SAMPLE = 2;
-export const WAV_HEADER_BYTES = 44;
+const WAV_HEADER_BYTES = 44;
 export const CHUNK_BYTES = 512 * 1024;
 
 /** The 16-bit little-endian samples of each sound, without the WAV header. */

@@ -60,7 +60,7 @@ export const beep = {
     nextBeep: 'Next beep',
     seconds: '{{seconds}} s',
     completed: 'Completed {{score}}',
-    noneCompleted: 'None completed yet',
+    noneCompleted: 'None yet',
     played: 'Played to {{score}}',
     practiceOnly: 'Practice: no result',
     beeps: 'Beeps',
