@@ -1,0 +1,162 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import {
+  advanceTime,
+  getControl,
+  getText,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+} from './support/app';
+import {
+  interruptAudio,
+  openTestSetup,
+  playTestTo,
+  saveRhythmPractice,
+  startAndPlayTo,
+  TEST_START_LABEL,
+} from './support/beep';
+import { openProfile } from './support/targets';
+
+const FIRE_GOAL = { goal: 'gb-scottish-fire' };
+/** During level 7, shuttle 4 of the standard test. */
+const AFTER_7_3_S = 400;
+
+/** Collects the audio elements that the real player starts, in `globalThis.playedElements`. */
+async function recordPlayedElements(page: Page) {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    globalThis.playedElements = [];
+    HTMLMediaElement.prototype.play = function recordPlay() {
+      globalThis.playedElements.push(this);
+      return play.call(this);
+    };
+  });
+}
+
+test('a newcomer sets 8.8, stops a test at 7.3, and finds it after a restart', async ({ page }) => {
+  test.slow();
+  await openApp(page);
+  await openProfile(page, 'scottish fire');
+  await press(page, 'Set as goal');
+  await press(page, 'Save goal');
+  await press(page, /^Formal Test · /);
+  await startAndPlayTo(page, TEST_START_LABEL, AFTER_7_3_S);
+
+  await press(page, 'Stopped');
+  await expect(getText(page, '15 shuttles to your goal')).toBeVisible();
+  await press(page, 'Done');
+  await restartApp(page);
+  await openTab(page, 'Analysis');
+
+  await expect(getControl(page, /^Direct test · 7\.3 · Today/)).toBeVisible();
+});
+
+test('a test stopped at 7.3 is a direct test in Analysis, and no estimate', async ({ page }) => {
+  test.slow();
+  await openApp(page, FIRE_GOAL);
+  await playTestTo(page, AFTER_7_3_S);
+  await press(page, 'Stopped');
+  await press(page, 'Done');
+  await openTab(page, 'Analysis');
+  const testRow = getControl(page, /^Direct test · 7\.3 · /);
+
+  await press(page, 'Tests');
+  await expect(testRow).toBeVisible();
+
+  await press(page, 'Estimates');
+  await expect(testRow).toBeHidden();
+  expect(
+    await page.evaluate(() =>
+      globalThis.turnline.stores.userData
+        .getState()
+        .read((connection) => connection.getAllAsync('SELECT * FROM estimates', [])),
+    ),
+  ).toEqual([]);
+});
+
+test('a killed test can be saved at its last completed shuttle', async ({ page }) => {
+  await openApp(page, FIRE_GOAL);
+  await playTestTo(page, 30);
+
+  await restartApp(page);
+  await press(page, 'Save partial');
+
+  await expect(getText(page, 'Partial test')).toBeVisible();
+  await expect(getControl(page, /^1\.3 · Level 1, shuttle 3/)).toBeVisible();
+});
+
+test('an interrupted test that is resumed is saved as practice', async ({ page }) => {
+  await openApp(page, FIRE_GOAL);
+  await playTestTo(page, 20);
+  await interruptAudio(page);
+
+  await press(page, 'Resume as practice');
+  await press(page, 'Stop');
+  await page.getByTestId('dialog').getByLabel('Stop', { exact: true }).click();
+  await press(page, 'Done');
+  await openTab(page, 'Analysis');
+
+  await expect(getControl(page, /^Beep Rhythm · .*Practice, not a result/)).toBeVisible();
+  await expect(getControl(page, /^Direct test · /)).toBeHidden();
+});
+
+test('a saved Beep Rhythm practice plays its work and its recovery', async ({ page }) => {
+  await openApp(page, FIRE_GOAL);
+  await saveRhythmPractice(page);
+
+  await startAndPlayTo(page, 'Start Turns', 20);
+  await expect(getControl(page, 'Level 8 · Shuttle 4 of 10')).toBeVisible();
+
+  await advanceTime(page, 50_000);
+  await expect(getControl(page, 'Recovery 0:35 · Next: 2 of 4')).toBeVisible();
+});
+
+test('Stopped and the last completed shuttle are on screen on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, FIRE_GOAL);
+
+  await playTestTo(page, 10);
+
+  await expect(getControl(page, 'Stopped')).toBeInViewport({ ratio: 1 });
+  await expect(getText(page, 'Completed 1.1')).toBeInViewport({ ratio: 1 });
+});
+
+test('the real player plays the two beeps of the sound check in turn', async ({ page }) => {
+  await recordPlayedElements(page);
+  await openApp(page, { ...FIRE_GOAL, time: 'real' });
+  await openTestSetup(page);
+
+  await press(page, /^Sound check/);
+
+  await expect.poll(() => page.evaluate('playedElements.length')).toBe(2);
+});
+
+test('the real player sounds a test in real time, and is released after it', async ({ page }) => {
+  await recordPlayedElements(page);
+  await openApp(page, { ...FIRE_GOAL, time: 'real' });
+  await openTestSetup(page);
+  await press(page, TEST_START_LABEL);
+
+  await expect(getText(page, 'Completed 1.1')).toBeVisible({ timeout: 30_000 });
+  const { duration, paused, volume } = await page.evaluate(() => {
+    const { duration, paused, volume } = globalThis.playedElements[0];
+    return { duration, paused, volume };
+  });
+  await press(page, 'Stopped');
+
+  expect({ paused, volume }).toEqual({ paused: false, volume: 1 });
+  expect(duration).toBeCloseTo(5 + 1321.15 + 1.5, 2);
+  await expect(getText(page, 'Test recorded')).toBeVisible();
+  expect(await page.evaluate('playedElements[0].paused')).toBe(true);
+});
+
+test('the real player loops a practice through all its repeats', async ({ page }) => {
+  await openApp(page, { ...FIRE_GOAL, time: 'real' });
+  await saveRhythmPractice(page, { targetSpeedKmh: 14.5, workS: 10, recoveryS: 10, repeats: 2 });
+
+  await press(page, 'Start Turns');
+
+  await expect(getText(page, '2/2')).toBeVisible({ timeout: 90_000 });
+});
