@@ -42,7 +42,7 @@ test('the hard 6-minute run of a GENERAL goal sets the following weeks', async (
   await press(page, 'Start');
   await completeRun(page, 11.5, 360);
 
-  await expect(getControl(page, /^Week 2 · .* Suggested target: 4 stages$/)).toBeVisible();
+  await expect(getControl(page, /^Week 2 · .* Suggested target: 4\.5 stages$/)).toBeVisible();
 });
 
 test('a saved workout is listed among the practices', async ({ page }) => {

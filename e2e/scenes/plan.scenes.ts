@@ -74,11 +74,20 @@ defineScene('plan-card-date-passed', { isFixedHeight: true }, async (page) => {
 
 defineScene('plan-date-passed', {}, async (page) => {
   await openScenario(page, 'final-week');
-  await page.evaluate(() => {
-    turnline.services.clock.shiftWallTime(7 * 86_400_000);
-    turnline.fakes.appState.setForeground(true);
-  });
+  await page.evaluate(
+    (goal) => globalThis.turnline.stores.userData.getState().saveGoal(goal),
+    buildPlanGoal(-1, undefined, -30),
+  );
   await getControl(page, 'Change the date').waitFor();
+});
+
+defineScene('plan-no-goal', {}, async (page) => {
+  await openScenario(page, 'final-week');
+  await page.evaluate(() => {
+    const { activeGoal, deleteGoal } = globalThis.turnline.stores.userData.getState();
+    return deleteGoal(activeGoal.id);
+  });
+  await getText(page, 'Set a goal, and a week-by-week plan appears here.').waitFor();
 });
 
 defineScene('plan-expanded-weeks', {}, async (page) => {

@@ -119,6 +119,10 @@ describe('outlook', () => {
     });
   });
 
+  it('waits for the test of a baseline week after an easy open run', () => {
+    expect(createActivePlan(goal, [buildRunOn(0, 8.5)]).outlook.status).toBe('needsBaseline');
+  });
+
   it('does not call a goal with no due date out of reach', () => {
     const { outlook } = createActivePlan(buildPlanGoal(null), [buildTestOn(-5, 2, 1)]);
 
@@ -145,6 +149,10 @@ describe('outlook', () => {
 });
 
 describe('phase', () => {
+  it('is finalWeek from the start when the goal is set ten days before its due date', () => {
+    expect(createActivePlan(buildPlanGoal(10), []).phase).toBe('finalWeek');
+  });
+
   it.each([
     [7, 'training'],
     [6, 'finalWeek'],

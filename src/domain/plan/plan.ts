@@ -14,7 +14,7 @@ import {
 } from './completion';
 import { calculateFinalTarget, calculateNextTarget, countWeeksToGoal } from './progression';
 import { replayWeek, type PlanInput, type Progress, type WeekOutcome } from './replay';
-import { createSchedule, DAYS_PER_WEEK, type ScheduledWeek } from './schedule';
+import { createSchedule, type ScheduledWeek } from './schedule';
 import { getWeekKind, prescribeWorkouts, type WeekKind } from './workouts';
 
 export interface PlanWeek extends ScheduledWeek {
@@ -33,7 +33,7 @@ export type Outlook =
   | { status: 'outOfReach' | 'beyondPlan'; finalTarget: Score; extraWeekCount: number };
 
 export interface ActivePlan {
-  /** `finalWeek`: the due date is under a week away. `restDays`: one or two days away. */
+  /** `finalWeek`: the week of the due date. `restDays`: the two days before the due date. */
   phase: 'training' | 'finalWeek' | 'restDays' | 'testDay';
   goal: Goal;
   protocol: Protocol;
@@ -58,10 +58,10 @@ function countDaysLeft({ dueDate }: Goal, today: CalendarDate): number {
   return dueDate === null ? Infinity : countDays(today, dueDate);
 }
 
-function getPhase(daysLeft: number): ActivePlan['phase'] {
+function getPhase(currentWeek: ScheduledWeek, daysLeft: number): ActivePlan['phase'] {
   if (daysLeft === 0) return 'testDay';
   if (daysLeft <= FINAL_REST_DAYS) return 'restDays';
-  return daysLeft < DAYS_PER_WEEK ? 'finalWeek' : 'training';
+  return currentWeek.endsOnDueDate ? 'finalWeek' : 'training';
 }
 
 function createRecordedWeek({ goal, protocol }: PlanInput, outcome: WeekOutcome): PlanWeek {
@@ -69,7 +69,7 @@ function createRecordedWeek({ goal, protocol }: PlanInput, outcome: WeekOutcome)
   const prescriptions = prescribeWorkouts(goal, protocol, week, target);
   return {
     ...week,
-    kind: getWeekKind(goal, week, target !== null),
+    kind: getWeekKind(week, target !== null),
     target,
     workouts: assignSessions(prescriptions, trainingSessions, protocol),
     sessions: trainingSessions,
@@ -86,14 +86,14 @@ function projectWeeks(
     target &&= calculateNextTarget(protocol, target, getTarget(goal), week.remainingWeekCount);
     const prescriptions = target ? prescribeWorkouts(goal, protocol, week, target) : [];
     const workouts = assignSessions(prescriptions, [], protocol);
-    return { ...week, kind: getWeekKind(goal, week, true), target, workouts, sessions: [] };
+    return { ...week, kind: getWeekKind(week, true), target, workouts, sessions: [] };
   });
 }
 
 function getOutlook(
   { goal, protocol }: PlanInput,
   progress: Progress | null,
-  currentWeek: ScheduledWeek,
+  currentWeek: PlanWeek,
 ): Outlook {
   if (!progress) return { status: 'needsBaseline' };
   const goalScore = getTarget(goal);
@@ -103,6 +103,9 @@ function getOutlook(
   const finalTarget = calculateFinalTarget(protocol, progress.score, goalScore, buildWeekCount);
   const extraWeekCount = countWeeksToGoal(protocol, finalTarget, goalScore);
   if (extraWeekCount === 0) return { status: 'building' };
+  // A run from earlier in a baseline week may have been easy: it cannot put the goal out of reach.
+  const isBaselineOpen = currentWeek.kind === 'baseline' && !currentWeek.workouts.at(-1)?.session;
+  if (isBaselineOpen) return { status: 'needsBaseline' };
   const status = goal.dueDate === null ? 'beyondPlan' : 'outOfReach';
   return { status, finalTarget, extraWeekCount };
 }
@@ -154,7 +157,7 @@ export function createPlan(
   // Without a due date, earlier eight-week plans are replayed but not listed.
   const firstListedIndex = currentWeek.index - (currentWeek.number - 1);
   return {
-    phase: getPhase(daysLeft),
+    phase: getPhase(currentWeek, daysLeft),
     goal,
     protocol,
     baseline,

@@ -1,7 +1,7 @@
 import { addDays, countDays, getCalendarDate, type CalendarDate } from '../calendar';
 import type { Goal } from '../goal';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 /** Three workouts with a rest day between each two. */
 const MIN_WEEK_DAYS = 5;
 const UNDATED_WEEK_COUNT = 8;
@@ -18,6 +18,7 @@ export interface ScheduledWeek {
   endDate: CalendarDate;
   /** The number of later weeks in the plan: 0 in the last week. */
   remainingWeekCount: number;
+  endsOnDueDate: boolean;
   /** Every fourth week, except the week of the due date. Only an EXACT goal is tested in it. */
   isTestWeek: boolean;
 }
@@ -49,22 +50,23 @@ export function createSchedule(goal: Goal, today: CalendarDate): Schedule {
   const weekCount = dueDate === null ? UNDATED_WEEK_COUNT : countDatedWeeks(firstDate, dueDate);
 
   function getStartDate(index: number): CalendarDate {
-    const isLastDatedWeek = dueDate !== null && index > 0 && index === weekCount - 1;
-    return isLastDatedWeek
+    const endsOnDueDate = dueDate !== null && index > 0 && index === weekCount - 1;
+    return endsOnDueDate
       ? addDays(dueDate, 1 - DAYS_PER_WEEK)
       : addDays(firstDate, index * DAYS_PER_WEEK);
   }
 
   function createWeek(index: number): ScheduledWeek {
     const number = (index % weekCount) + 1;
-    const isLastDatedWeek = dueDate !== null && number === weekCount;
+    const endsOnDueDate = dueDate !== null && number === weekCount;
     return {
       index,
       number,
       startDate: getStartDate(index),
-      endDate: isLastDatedWeek ? dueDate : addDays(getStartDate(index + 1), -1),
+      endDate: endsOnDueDate ? dueDate : addDays(getStartDate(index + 1), -1),
       remainingWeekCount: weekCount - number,
-      isTestWeek: number % TEST_INTERVAL_WEEKS === 0 && !isLastDatedWeek,
+      endsOnDueDate,
+      isTestWeek: number % TEST_INTERVAL_WEEKS === 0 && !endsOnDueDate,
     };
   }
 

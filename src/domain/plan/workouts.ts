@@ -100,10 +100,10 @@ export function allowsFormalTest(goal: Goal, protocol: Protocol): boolean {
 }
 
 /** The week before a due date is never a baseline week: it has no maximal effort. */
-export function getWeekKind(goal: Goal, week: ScheduledWeek, hasTarget: boolean): WeekKind {
-  const isLastWeek = week.remainingWeekCount === 0;
-  if (isLastWeek && (hasTarget || goal.dueDate !== null)) return 'taper';
-  return hasTarget ? 'build' : 'baseline';
+export function getWeekKind(week: ScheduledWeek, hasTarget: boolean): WeekKind {
+  if (week.endsOnDueDate) return 'taper';
+  if (!hasTarget) return 'baseline';
+  return week.remainingWeekCount === 0 ? 'taper' : 'build';
 }
 
 /** Returns the three workouts of `week` in their suggested order. `target` is null if unknown. */
@@ -114,7 +114,7 @@ export function prescribeWorkouts(
   target: Score | null,
 ): Prescription[] {
   const hasTest = week.isTestWeek && allowsFormalTest(goal, protocol);
-  const isTaper = getWeekKind(goal, week, target !== null) === 'taper';
+  const isTaper = getWeekKind(week, target !== null) === 'taper';
 
   if (target === null) {
     const easyRun = createEasyRun(INTRODUCTORY_SPEED_KMH, LIGHT_RUN_S);

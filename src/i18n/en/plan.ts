@@ -4,6 +4,7 @@ export const plan = {
   link: 'Plan',
   week: 'Week {{number}}',
   weekOf: 'Week {{number}} of {{weekCount}}',
+  finalWeek: 'Final week',
   dateRange: '{{start}} – {{end}}',
   suggestedFor: 'A suggested plan for {{goal}}',
   dueDate: 'Test on {{date}}',
@@ -63,7 +64,7 @@ export const plan = {
     },
     maintaining: {
       title: 'Holding your level',
-      test: 'Your latest test reached {{goal}}, so these weeks keep that fitness up.',
+      test: 'Your test was at or above {{goal}}, so these weeks keep that fitness up.',
       run: 'Your running puts the workouts at the level of your goal, so they stay there. Only a shuttle test can show your level.',
     },
     outOfReach: {
@@ -80,8 +81,10 @@ export const plan = {
   },
   phase: {
     finalWeek: {
-      title: 'Your test is under a week away',
+      title: 'Your test is in {{dayCount}} days',
       message: 'Fitness takes longer than this to build, so keep it light and arrive rested.',
+      belowGoal:
+        'These workouts are set at {{finalTarget}}, below your goal of {{goal}}. That is not a prediction: on the day, go as far as you can.',
     },
     restDays: {
       title: 'Nothing hard from here',
@@ -104,7 +107,7 @@ export const plan = {
     goal: 'Goal {{goal}}',
   },
   baseline: {
-    title: { test: 'Started from your test', run: 'Started from your run' },
+    title: { test: 'Based on your test', run: 'Based on your run' },
     test: 'Direct test: {{score}}',
     run: 'Six minutes at {{pace}}',
     runNote:

@@ -7,13 +7,14 @@ export const plan: Translation<typeof english> = {
   link: 'Plan',
   week: 'Semana {{number}}',
   weekOf: 'Semana {{number}} de {{weekCount}}',
+  finalWeek: 'Última semana',
   dateRange: '{{start}} – {{end}}',
   suggestedFor: 'Un plan sugerido para {{goal}}',
   dueDate: 'Prueba el {{date}}',
   thisWeek: 'Esta semana',
   futureWeeks: 'Próximas semanas',
   pastWeeks: 'Semanas anteriores',
-  progress: '{{doneCount}} de {{workoutCount}}',
+  progress: '{{doneCount}}/{{workoutCount}} hechos',
   target: 'Meta sugerida: {{target}}',
   suggested: 'sugerido',
   sessionCount_one: '{{count}} sesión',
@@ -69,7 +70,7 @@ export const plan: Translation<typeof english> = {
     },
     maintaining: {
       title: 'Mantén tu nivel',
-      test: 'En tu último test alcanzaste {{goal}}, así que estas semanas mantienen esa forma.',
+      test: 'En tu test llegaste al menos a {{goal}}, así que estas semanas mantienen esa forma.',
       run: 'Tus carreras sitúan los entrenamientos al nivel de tu objetivo, y ahí se quedan. Solo un test de ida y vuelta puede mostrar tu nivel.',
     },
     outOfReach: {
@@ -86,11 +87,13 @@ export const plan: Translation<typeof english> = {
   },
   phase: {
     finalWeek: {
-      title: 'Queda menos de una semana',
+      title: 'Tu prueba es en {{dayCount}} días',
       message: 'Ganar forma lleva más tiempo, así que entrena suave y llega con energía.',
+      belowGoal:
+        'Estos entrenamientos se basan en {{finalTarget}}, por debajo de tu objetivo de {{goal}}. No es un pronóstico: ese día, llega tan lejos como puedas.',
     },
     restDays: {
-      title: 'Ya nada de esfuerzos',
+      title: 'Desde hoy, nada fuerte',
       message: 'Descansa o haz una carrera suave. Duerme bien, y come y bebe como siempre.',
     },
     testDay: {
@@ -110,7 +113,7 @@ export const plan: Translation<typeof english> = {
     goal: 'Objetivo: {{goal}}',
   },
   baseline: {
-    title: { test: 'Parte de tu test', run: 'Parte de tu carrera' },
+    title: { test: 'Según tu test', run: 'Según tu carrera' },
     test: 'Test directo: {{score}}',
     run: 'Seis minutos a {{pace}}',
     runNote:

@@ -14,9 +14,10 @@ import { WorkoutRows } from './WorkoutRows';
 
 export function CurrentWeekCard({ plan }: { plan: ActivePlan }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatTarget, formatDateRange } = usePlanText(plan);
+  const { formatWeekTarget, formatDateRange } = usePlanText(plan);
   const week = plan.currentWeek;
   if (week.workouts.length === 0) return null;
+  const target = formatWeekTarget(week);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -31,11 +32,7 @@ export function CurrentWeekCard({ plan }: { plan: ActivePlan }): ReactElement | 
         <WeekProgress week={week} />
         <Row isSpread style={styles.details}>
           <AppText color="textSecondary">{formatDateRange(week)}</AppText>
-          {week.target && (
-            <AppText variant="label">
-              {t('plan.target', { target: formatTarget(week.target) })}
-            </AppText>
-          )}
+          {target !== null && <AppText variant="label">{t('plan.target', { target })}</AppText>}
           <WeekBadges labels={listWeekLabels(plan, week)} />
         </Row>
         {plan.isTargetRepeated && <AppText color="textSecondary">{t('plan.repeated')}</AppText>}

@@ -82,19 +82,19 @@ function findNoteKey({ nextWorkout, hasTrainedToday, phase, outlook }: ActivePla
 
 function PlanLink({ plan, onPress }: { plan: ActivePlan; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { currentWeek, weekCount } = plan;
+  const { currentWeek } = plan;
   const hasWorkouts = currentWeek.workouts.length > 0;
-  const weekText = t('plan.weekOf', { number: currentWeek.number, weekCount });
+  const { currentWeekTitle } = usePlanText(plan);
   const progressText = hasWorkouts && t('plan.progress', countWorkouts(currentWeek));
   return (
     <Touchable
-      label={joinFacts([t('plan.open'), weekText, progressText])}
+      label={joinFacts([t('plan.open'), currentWeekTitle, progressText])}
       onPress={onPress}
       style={styles.link}
     >
       <Row isSpread>
         <AppText variant="overline" color="textSecondary" style={styles.linkText}>
-          {joinFacts([weekText, progressText])}
+          {joinFacts([currentWeekTitle, progressText])}
         </AppText>
         <View style={styles.linkEnd}>
           <AppText variant="label" color="primary">

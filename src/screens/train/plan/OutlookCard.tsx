@@ -1,26 +1,39 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import type { ActivePlan } from '../../../domain/plan/plan';
+import { IconTile, type IconName } from '../../../components/Icon';
+import { countDays } from '../../../domain/calendar';
+import type { ActivePlan, Outlook } from '../../../domain/plan/plan';
 import { allowsFormalTest } from '../../../domain/plan/workouts';
 import { getTarget } from '../../../domain/profile';
 import type { Score } from '../../../domain/score';
+import { useToday } from '../../../hooks/useToday';
+import { spacing } from '../../../theme/tokens';
 import { TargetChart } from './TargetChart';
 import { usePlanText } from './usePlanText';
+
+const ICONS: Record<Outlook['status'] | Exclude<ActivePlan['phase'], 'training'>, IconName> = {
+  needsBaseline: 'locate',
+  building: 'trending-up',
+  maintaining: 'fitness',
+  outOfReach: 'hourglass',
+  beyondPlan: 'trending-up',
+  finalWeek: 'leaf',
+  restDays: 'moon',
+  testDay: 'flag',
+};
 
 function describeOutlook(
   plan: ActivePlan,
   t: TFunction,
   formatTarget: (score: Score) => string,
 ): { title: string; message: string } {
-  const { phase, outlook, baseline } = plan;
-  if (phase !== 'training') {
-    return { title: t(`plan.phase.${phase}.title`), message: t(`plan.phase.${phase}.message`) };
-  }
+  const { outlook, baseline } = plan;
   const goal = formatTarget(getTarget(plan.goal));
   switch (outlook.status) {
     case 'needsBaseline': {
@@ -62,17 +75,39 @@ interface OutlookCardProps {
   onEditDate: () => void;
 }
 
-/** Where the plan leads, in words and as a chart. */
+/** Where the plan leads, in words and as a chart. In the final week, how to spend it instead. */
 export function OutlookCard({ plan, onEditDate }: OutlookCardProps): ReactElement {
   const { t } = useTranslation();
-  const { title, message } = describeOutlook(plan, t, usePlanText(plan).formatTarget);
-  const isTraining = plan.phase === 'training';
-  const isUndated = plan.goal.dueDate === null;
+  const today = useToday();
+  const { formatTarget } = usePlanText(plan);
+  const { phase, outlook, goal, currentWeek } = plan;
+
+  if (phase !== 'training') {
+    const dayCount = countDays(today, currentWeek.endDate);
+    return (
+      <MessageCard
+        icon={ICONS[phase]}
+        title={t(`plan.phase.${phase}.title`, { dayCount })}
+        message={t(`plan.phase.${phase}.message`)}
+      >
+        {phase === 'finalWeek' && outlook.status === 'outOfReach' && (
+          <AppText color="textSecondary">
+            {t('plan.phase.finalWeek.belowGoal', {
+              finalTarget: formatTarget(outlook.finalTarget),
+              goal: formatTarget(getTarget(goal)),
+            })}
+          </AppText>
+        )}
+      </MessageCard>
+    );
+  }
+
+  const isUndated = goal.dueDate === null;
+  const isRising = outlook.status !== 'needsBaseline' && outlook.status !== 'maintaining';
   return (
-    <Card title={title}>
-      <AppText color="textSecondary">{message}</AppText>
-      {isTraining && <TargetChart plan={plan} />}
-      {isTraining && (isUndated || plan.outlook.status === 'outOfReach') && (
+    <MessageCard icon={ICONS[outlook.status]} {...describeOutlook(plan, t, formatTarget)}>
+      {isRising && <TargetChart plan={plan} />}
+      {(isUndated || outlook.status === 'outOfReach') && (
         <Button
           label={t(isUndated ? 'plan.addDate' : 'plan.changeDate')}
           variant="secondary"
@@ -80,6 +115,33 @@ export function OutlookCard({ plan, onEditDate }: OutlookCardProps): ReactElemen
           onPress={onEditDate}
         />
       )}
+    </MessageCard>
+  );
+}
+
+interface MessageCardProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+function MessageCard({ icon, title, message, children }: MessageCardProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconTile name={icon} tone="neutral" />
+        <AppText variant="title" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText color="textSecondary">{message}</AppText>
+      {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -20,7 +20,7 @@ describe('PlanScreen', () => {
     await renderPlan();
 
     expect(
-      await screen.findByLabelText(/^Started from your test · Direct test: 7\.3/),
+      await screen.findByLabelText(/^Based on your test · Direct test: 7\.3/),
     ).toBeOnTheScreen();
   });
 
@@ -52,6 +52,14 @@ describe('PlanScreen', () => {
     await renderPlan(buildPlanGoal(41, undefined, -7));
 
     expect(await screen.findByText('6 Jan – 12 Jan')).toBeOnTheScreen();
+  });
+
+  it('shows no target in the week of the test', async () => {
+    await renderPlan(buildPlanGoal(5));
+
+    await screen.findByText('Your test is in 5 days');
+
+    expect(screen.queryByText(/^Suggested target/)).toBeNull();
   });
 
   it('expands a future week to its workouts', async () => {

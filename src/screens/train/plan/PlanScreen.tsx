@@ -84,9 +84,9 @@ function PlanContent({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { formatTarget } = usePlanText(plan);
+  const { currentWeekTitle, formatTarget } = usePlanText(plan);
   const startPrescription = useStartPrescription();
-  const { goal, weekCount, currentWeek, futureWeeks, pastWeeks, nextWorkout } = plan;
+  const { goal, currentWeek, futureWeeks, pastWeeks, nextWorkout } = plan;
   const unlistedWeekCount = currentWeek.remainingWeekCount - futureWeeks.length;
   const startButton = nextWorkout && (
     <Button
@@ -99,7 +99,7 @@ function PlanContent({
     <Screen footer={startButton}>
       <PageHeading
         variant="heading"
-        title={t('plan.weekOf', { number: currentWeek.number, weekCount })}
+        title={currentWeekTitle}
         subtitle={joinFacts([
           t('plan.suggestedFor', { goal: formatTarget(getTarget(goal)) }),
           goal.dueDate && t('plan.dueDate', { date: formatDate(goal.dueDate) }),

@@ -10,7 +10,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 export function RestRow({ plan }: { plan: ActivePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
-  const { phase, currentWeek, goal } = plan;
+  const { phase, currentWeek } = plan;
   if (phase === 'testDay') {
     return (
       <ListRow
@@ -21,7 +21,7 @@ export function RestRow({ plan }: { plan: ActivePlan }): ReactElement {
       />
     );
   }
-  const key = currentWeek.endDate === goal.dueDate ? 'finalWeekDone' : 'weekDone';
+  const key = currentWeek.endsOnDueDate ? 'finalWeekDone' : 'weekDone';
   const date = formatShortDate(addDays(currentWeek.endDate, 1));
   return (
     <ListRow

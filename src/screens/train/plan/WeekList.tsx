@@ -38,7 +38,7 @@ export function WeekList({ title, plan, weeks }: WeekListProps): ReactElement | 
 
 function WeekRow({ plan, week }: { plan: ActivePlan; week: PlanWeek }): ReactElement {
   const { t } = useTranslation();
-  const { formatTarget, formatDateRange } = usePlanText(plan);
+  const { formatWeekTarget, formatDateRange } = usePlanText(plan);
   const [isExpanded, setIsExpanded] = useState(false);
   const isPastWeek = week.index < plan.currentWeek.index;
   const isExpandable = (isPastWeek ? week.sessions : week.workouts).length > 0;
@@ -49,7 +49,7 @@ function WeekRow({ plan, week }: { plan: ActivePlan; week: PlanWeek }): ReactEle
     formatDateRange(week),
     isPastWeek && isExpandable && t('plan.sessionCount', { count: week.sessions.length }),
   ]);
-  const target = isPastWeek ? null : week.target && formatTarget(week.target);
+  const target = isPastWeek ? null : formatWeekTarget(week);
   const labels = isPastWeek ? [] : listWeekLabels(plan, week);
   const summary = (
     <View style={styles.text}>

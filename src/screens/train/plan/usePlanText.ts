@@ -7,18 +7,29 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { describeWorkout } from '../../../i18n/workoutText';
 
 interface PlanText {
+  /** "Week 2 of 6", or "Final week". */
+  currentWeekTitle: string;
   /** Formats `score` in the goal's notation. */
   formatTarget(score: Score): string;
+  /** Null in the week of the due date, where a target would read as the aim for the test itself. */
+  formatWeekTarget(week: PlanWeek): string | null;
   formatDateRange(week: PlanWeek): string;
   /** Returns one line that says what `prescription` asks for. */
   describePrescription(prescription: Prescription): string;
 }
 
-export function usePlanText({ goal, protocol }: ActivePlan): PlanText {
+export function usePlanText({ goal, protocol, currentWeek, weekCount }: ActivePlan): PlanText {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const formatTarget = (score: Score): string =>
+    formatter.formatScore(protocol, score, goal.notation).text;
   return {
-    formatTarget: (score) => formatter.formatScore(protocol, score, goal.notation).text,
+    currentWeekTitle: currentWeek.endsOnDueDate
+      ? t('plan.finalWeek')
+      : t('plan.weekOf', { number: currentWeek.number, weekCount }),
+    formatTarget,
+    formatWeekTarget: ({ target, endsOnDueDate }) =>
+      target && !endsOnDueDate ? formatTarget(target) : null,
     formatDateRange: ({ startDate, endDate }) =>
       t('plan.dateRange', {
         start: formatter.formatShortDate(startDate),
