@@ -47,6 +47,7 @@ export const plan = {
   savePractice: 'Save as practice',
   practiceSaved: 'Saved in your practices',
   practiceName: '{{workout}}, week {{number}}',
+  warmUp: 'Warm up for 10 minutes first.',
   trainedToday: 'You have trained today. This one can wait for another day.',
   shortOfGoal: 'This plan stops short of your goal. Open it to see where it gets to.',
   weekDone: { title: 'This week is done', message: 'Rest well. The next one starts {{date}}.' },
@@ -120,7 +121,7 @@ export const plan = {
   laterWeeks_one: '{{count}} more week follows. It appears here as it comes closer.',
   laterWeeks_other: '{{count}} more weeks follow. They appear here as they come closer.',
   disclaimer:
-    'This plan is a suggestion. Its targets are not results, estimates or a promise. Leave a day between hard workouts, and stop if you feel pain or unwell.',
+    'This plan is a suggestion. Its targets are not results, estimates or a promise. Warm up for hard workouts, leave a day between them, and stop if you feel pain or unwell.',
   noGoal: {
     title: 'No goal yet',
     message: 'Set a goal, and a week-by-week plan appears here.',

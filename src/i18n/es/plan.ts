@@ -50,6 +50,7 @@ export const plan: Translation<typeof english> = {
   savePractice: 'Guardar como práctica',
   practiceSaved: 'Guardado en tus prácticas',
   practiceName: '{{workout}}, semana {{number}}',
+  warmUp: 'Calienta antes 10 minutos.',
   trainedToday: 'Hoy ya has entrenado. Esto puede esperar a otro día.',
   shortOfGoal: 'Este plan no llega a tu objetivo. Ábrelo para ver hasta dónde llega.',
   weekDone: {
@@ -126,7 +127,7 @@ export const plan: Translation<typeof english> = {
   laterWeeks_one: 'Después queda {{count}} semana más. Aparecerá aquí cuando se acerque.',
   laterWeeks_other: 'Después quedan {{count}} semanas más. Aparecerán aquí según se acerquen.',
   disclaimer:
-    'Este plan es una sugerencia. Sus metas no son resultados, estimaciones ni promesas. Deja un día entre entrenamientos fuertes y para si notas dolor o malestar.',
+    'Este plan es una sugerencia. Sus metas no son resultados, estimaciones ni promesas. Calienta antes de los entrenamientos fuertes, deja un día entre ellos y para si notas dolor o malestar.',
   noGoal: {
     title: 'Aún no tienes objetivo',
     message: 'Fija un objetivo y aquí aparecerá un plan semana a semana.',

@@ -40,6 +40,12 @@ describe('NextWorkoutCard', () => {
     expect(await screen.findByText(/maximal effort/)).toBeOnTheScreen();
   });
 
+  it('reminds the user to warm up for a hard workout', async () => {
+    await renderPlanApp(buildPlanGoal(41), [baselineTest]);
+
+    expect(await screen.findByText('Warm up for 10 minutes first.')).toBeOnTheScreen();
+  });
+
   it('counts a session that arrives while it is shown', async () => {
     const { stores } = await renderPlanApp(buildPlanGoal(41), [baselineTest]);
 

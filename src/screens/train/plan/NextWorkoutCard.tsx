@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -52,7 +53,7 @@ function GoalPlanCard({ goal }: { goal: Goal }): ReactElement {
     );
   }
 
-  const noteKey = findNoteKey(plan);
+  const notes = listNotes(plan, t);
   return (
     <Card style={styles.card}>
       <PlanLink plan={plan} onPress={() => navigation.navigate('Plan')} />
@@ -61,23 +62,23 @@ function GoalPlanCard({ goal }: { goal: Goal }): ReactElement {
       ) : (
         <RestRow plan={plan} />
       )}
-      {noteKey && (
+      {notes.length > 0 && (
         <AppText variant="caption" color="textSecondary" style={styles.note}>
-          {t(noteKey)}
+          {notes.join(' ')}
         </AppText>
       )}
     </Card>
   );
 }
 
-type NoteKey =
-  'plan.trainedToday' | 'plan.shortOfGoal' | `plan.phase.${'finalWeek' | 'restDays'}.message`;
-
-function findNoteKey({ nextWorkout, hasTrainedToday, phase, outlook }: ActivePlan): NoteKey | null {
-  if (!nextWorkout) return null;
-  if (hasTrainedToday) return 'plan.trainedToday';
-  if (phase === 'finalWeek' || phase === 'restDays') return `plan.phase.${phase}.message`;
-  return outlook.status === 'outOfReach' ? 'plan.shortOfGoal' : null;
+/** One tap skips the workout's instructions, so the card carries the reminder to warm up. */
+function listNotes(plan: ActivePlan, t: TFunction): string[] {
+  const { nextWorkout, hasTrainedToday, phase, outlook } = plan;
+  if (!nextWorkout) return [];
+  if (hasTrainedToday) return [t('plan.trainedToday')];
+  const notes: string[] = nextWorkout.type === 'easyRun' ? [] : [t('plan.warmUp')];
+  if (phase !== 'training') return [...notes, t(`plan.phase.${phase}.message`)];
+  return outlook.status === 'outOfReach' ? [...notes, t('plan.shortOfGoal')] : notes;
 }
 
 function PlanLink({ plan, onPress }: { plan: ActivePlan; onPress: () => void }): ReactElement {

@@ -31,6 +31,8 @@ export function TargetChart({ plan }: { plan: ActivePlan }): ReactElement | null
   const lastBar = bars.at(-1);
   if (!firstBar || !lastBar || bars.length < MIN_BAR_COUNT) return null;
 
+  // Three-digit week numbers are wider than a bar on a 320-point screen.
+  const labelledBars = bars.filter(({ number }) => number < 100 || number % 2 === 0);
   const goalText = formatTarget(getTarget(goal));
   const goalShuttleCount = countShuttles(protocol, getTarget(goal));
   const maxShuttleCount = Math.max(goalShuttleCount, ...bars.map((bar) => bar.shuttleCount));
@@ -45,7 +47,7 @@ export function TargetChart({ plan }: { plan: ActivePlan }): ReactElement | null
         height={132}
         xAxis={{
           domain: [firstBar.number - BAR_WIDTH_RATIO / 2, lastBar.number + BAR_WIDTH_RATIO / 2],
-          ticks: bars.map(({ number }) => ({ value: number, label: String(number) })),
+          ticks: labelledBars.map(({ number }) => ({ value: number, label: String(number) })),
         }}
         yAxis={{ domain: [0, maxShuttleCount], ticks: [] }}
         reference={{ value: goalShuttleCount, label: t('plan.chart.goal', { goal: goalText }) }}
