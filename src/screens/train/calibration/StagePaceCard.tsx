@@ -8,6 +8,7 @@ import { MetricRow } from '../../../components/MetricRow';
 import { Footnote } from '../../../components/Notice';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { radius } from '../../../theme/tokens';
 import { PaceGauge } from '../run/PaceGauge';
 
 /** The GPS pace against the stage's target, or only the target without location access. */
@@ -47,5 +48,5 @@ export function StagePaceCard({ targetSpeedKmh }: { targetSpeedKmh: number }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center' },
+  card: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.featured },
 });
