@@ -92,8 +92,9 @@ export function createSyncStore({
   async function sendToWatch(): Promise<void> {
     await recordDeliveries();
     if (!hasWatchApp(store.getState().connection)) return;
-    store.setState({ pendingChangeCount: await database.execute(countPendingChanges) });
-    await sendChanges(watch.channel, database);
+    const pendingChangeCount = await database.execute(countPendingChanges);
+    store.setState({ pendingChangeCount });
+    if (pendingChangeCount > 0) await sendChanges(watch.channel, database);
     await sendContext();
   }
 

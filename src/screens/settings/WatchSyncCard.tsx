@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -73,6 +74,8 @@ function SyncNowControl({ status }: { status: SyncStatus }): ReactElement {
     (state) => state.newerRecordCount + state.invalidRecordCount > 0,
   );
   const [phase, setPhase] = useState<'idle' | 'syncing' | 'finished'>('idle');
+  // The tab stays mounted, and a later change of status must not be announced on another screen.
+  useFocusEffect(useCallback(() => () => setPhase('idle'), []));
 
   function getResultText(): string | null {
     if (phase !== 'finished') return null;

@@ -15,9 +15,8 @@ export async function sendChanges(
     listPendingChanges(connection, MAX_QUEUED_CHANGES),
   );
   const version = SYNC_FORMAT_VERSION;
-  const messages = [
+  await channel.sendChanges([
     ...tombstones.map((tombstone) => ({ version, type: 'deletion', tombstone }) as const),
     ...sessions.map((session) => ({ version, type: 'edit', session }) as const),
-  ];
-  if (messages.length > 0) await channel.sendChanges(messages);
+  ]);
 }
