@@ -6,7 +6,7 @@ import type { WatchConnection } from '../domain/syncStatus';
 const MAX_RECEIPTS_PER_ACK = 200;
 
 export type Receipt = Extract<PhoneMessage, { type: 'ack' }>['receipts'][number];
-export type ChangeMessage = Extract<PhoneMessage, { type: 'edit' | 'deletion' }>;
+type ChangeMessage = Extract<PhoneMessage, { type: 'edit' | 'deletion' }>;
 export type ContextMessage = Extract<PhoneMessage, { type: 'context' }>;
 
 /** The records that the watch has sent. They stay on disk until they are acknowledged. */
