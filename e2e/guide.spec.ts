@@ -1,6 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { advanceTime, getControl, getText, openApp, press, restartApp } from './support/app';
+import {
+  advanceTime,
+  getControl,
+  getText,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+} from './support/app';
 import {
   measureTwoSpeeds,
   openCalibration,
@@ -42,6 +50,30 @@ test('the Personal Guide pulses once per step inside the calibration', async ({ 
   await startGuidedRun(page, 'Personal', 11);
   await expect(getText(page, '168 steps/min')).toBeVisible();
   expect(await countPulses(page, 20_000)).toBe(56);
+});
+
+test('a rising Beep Rhythm starts the pulses when it reaches the calibration', async ({ page }) => {
+  await openApp(page, CALIBRATED);
+  await openTab(page, 'Train');
+  await press(page, /^Beep Rhythm · /);
+  await getControl(page, 'Start level').fill('1');
+  await press(page, 'Personal');
+  await press(page, 'Start practice');
+  await getText(page, 'Stand at the line').waitFor();
+  await advanceTime(page, 10_000);
+  await expect(getText(page, 'Outside calibration.')).toBeVisible();
+
+  // Level 2, at 9 km/h, starts 63 s after the countdown.
+  await advanceTime(page, 60_000);
+  await expect(getText(page, '160 steps/min')).toBeVisible();
+});
+
+test('no pulse outlives the run', async ({ page }) => {
+  await startGuidedRun(page, 'Quick', 10);
+  await press(page, 'Stop');
+  await press(page, 'Stop and save');
+  await getControl(page, 'Done').waitFor();
+  expect(await countPulses(page, 10_000)).toBe(0);
 });
 
 test('the Quick Guide can take over outside the calibration', async ({ page }) => {
