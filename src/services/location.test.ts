@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 
 import { createLocationService } from './location';
 
@@ -9,6 +10,7 @@ jest.mock('expo-location', () => ({
   ActivityType: { Fitness: 3 },
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
@@ -30,22 +32,59 @@ async function collectFixes(coords: { accuracy: number; speed: number }): Promis
   return fixes;
 }
 
+function setDeviceState(isEnabled: boolean, permission: object): void {
+  const response = permission as Location.LocationPermissionResponse;
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isEnabled);
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(response);
+}
+
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['granted', true, { granted: true }],
   ['approximate', true, { granted: true, ios: { accuracy: 'reduced' } }],
   ['approximate', true, { granted: true, android: { accuracy: 'coarse' } }],
-  ['undetermined', true, { granted: false, status: 'undetermined' }],
-  ['denied', true, { granted: false, status: 'denied' }],
+  ['undetermined', true, { granted: false, status: 'undetermined', canAskAgain: true }],
+  ['denied', true, { granted: false, status: 'denied', canAskAgain: false }],
   ['servicesOff', false, { granted: false, status: 'denied' }],
 ])('reports access as %s (services enabled: %s, %j)', async (expected, isEnabled, permission) => {
-  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isEnabled);
-  jest
-    .mocked(Location.getForegroundPermissionsAsync)
-    .mockResolvedValue(permission as Location.LocationPermissionResponse);
+  setDeviceState(isEnabled, permission);
   expect(await service.getAccess()).toBe(expected);
 });
+
+it('offers the prompt again after a one-time permission has expired on Android', async () => {
+  setDeviceState(true, { granted: false, status: 'denied', canAskAgain: true });
+  expect(await service.getAccess()).toBe('undetermined');
+});
+
+it('keeps a declined prompt as denied although Android allows another', async () => {
+  const declinedService = createLocationService();
+  setDeviceState(true, { granted: false, status: 'denied', canAskAgain: true });
+  await declinedService.requestAccess();
+  expect(await declinedService.getAccess()).toBe('denied');
+});
+
+it("opens Android's Location switch when it is off", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  setDeviceState(false, { granted: true });
+  await service.openSettings();
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+});
+
+it.each([
+  ['android', true],
+  ['ios', false],
+] as const)(
+  "opens the app's settings on %s (services enabled: %s)",
+  async (platform, isEnabled) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    setDeviceState(isEnabled, { granted: false });
+    await service.openSettings();
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  },
+);
 
 it('reports a negative speed as unknown', async () => {
   expect(await collectFixes({ accuracy: 5, speed: -1 })).toMatchObject([{ speedMps: null }]);

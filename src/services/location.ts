@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Fix } from '../domain/run/fix';
 
@@ -25,7 +25,7 @@ export interface LocationService {
    * Rejects unless access is `granted` or `approximate`.
    */
   watchFixes(notification: RecordingNotification, listener: FixListener): Promise<StopWatching>;
-  /** Opens this app's page in the system settings. */
+  /** Opens this app's page in the system settings, or Android's Location switch when it is off. */
   openSettings(): Promise<void>;
 }
 
@@ -41,7 +41,7 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     if (listeners.size === 0) return Location.stopLocationUpdatesAsync(TASK_NAME);
     // The missing fixes appear to the user as a lost signal.
     if (error) return console.warn(`Location update failed: ${error.message}`);
-    for (const fix of data.locations.filter(hasValidPosition).map(convertToFix)) {
+    for (const fix of convertToFixes(data.locations)) {
       listeners.forEach((listener) => listener(fix));
     }
   },
@@ -63,20 +63,34 @@ function convertToFix({ coords, timestamp, mocked }: Location.LocationObject): F
   };
 }
 
+export function convertToFixes(locations: Location.LocationObject[]): Fix[] {
+  return locations.filter(hasValidPosition).map(convertToFix);
+}
+
 async function resolveAccess(
   permission: Location.LocationPermissionResponse,
+  wasDeclined: boolean,
 ): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-  if (!permission.granted) return permission.status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android's `status` is also `denied` after "Only this time" has expired, and it prompts again.
+  if (!permission.granted)
+    return permission.canAskAgain && !wasDeclined ? 'undetermined' : 'denied';
   const isApproximate =
     permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'granted';
 }
 
 export function createLocationService(): LocationService {
+  // Android allows a second prompt, but the user's answer stands until the next launch.
+  let wasDeclined = false;
   return {
-    getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
-    requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
+    getAccess: async () =>
+      resolveAccess(await Location.getForegroundPermissionsAsync(), wasDeclined),
+    async requestAccess() {
+      const permission = await Location.requestForegroundPermissionsAsync();
+      wasDeclined = !permission.granted;
+      return resolveAccess(permission, wasDeclined);
+    },
     async watchFixes(notification, listener) {
       listeners.add(listener);
       try {
@@ -103,6 +117,11 @@ export function createLocationService(): LocationService {
         }
       };
     },
-    openSettings: () => Linking.openSettings(),
+    async openSettings() {
+      if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+        return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+      }
+      return Linking.openSettings();
+    },
   };
 }
