@@ -141,6 +141,15 @@ describe('GPS', () => {
     expect(harness.stores.run.getState().gpsStatus).toBe('failed');
   });
 
+  it('starts when Location is turned on without leaving the app', async () => {
+    const harness = await createRunHarness({ location: 'servicesOff' });
+    harness.stores.run.getState().previewGps();
+    await flushPromises();
+    harness.services.location.setScenario('good');
+    await advanceSeconds(harness, 2);
+    expect(harness.services.location.isWatching()).toBe(true);
+  });
+
   it('stays on in the background during a run', async () => {
     const harness = await startOpenRun();
     harness.services.appState.setForeground(false);

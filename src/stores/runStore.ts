@@ -12,6 +12,7 @@ import { createRunClock } from './run/runClock';
 import type { StoreDependencies } from './storeDependencies';
 
 const TICK_INTERVAL_MS = 250;
+const SERVICES_POLL_INTERVAL_MS = 2000;
 
 const INITIAL_VIEW: RunView = {
   workout: { mode: 'open' },
@@ -58,6 +59,7 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
     let liveRun: LiveRun | null = null;
     let previewCount = 0;
     let stopTicks: CancelTimer | null = null;
+    let cancelServicesPoll: CancelTimer | null = null;
 
     /** Timers, fixes and the audio player all call this: each can be the only one that runs. */
     function update(): void {
@@ -74,6 +76,11 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
       }
       await gps.setEnabled(isEnabled);
       update();
+      cancelServicesPoll?.();
+      // Android's Quick Settings turn Location on while the app stays in the foreground.
+      if (gps.getStatus() === 'servicesOff' && appState.isForeground()) {
+        cancelServicesPoll = clock.startTimer(() => void refreshGps(), SERVICES_POLL_INTERVAL_MS);
+      }
     }
 
     function beginRun(runRecording: RunRecording): void {
