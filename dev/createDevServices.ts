@@ -20,6 +20,7 @@ import { injectSqlFaults } from './fakes/faults';
 import { DEV_SUPPORT_EMAIL } from './fakes/mail';
 import { createManualClock } from './fakes/manualClock';
 import { createScaledClock } from './fakes/scaledClock';
+import { createForegroundLocationService } from './foregroundLocation';
 
 function createClock(time: DevOptions['time']): Clock {
   if (time === 'real') return createSystemClock();
@@ -46,6 +47,14 @@ function createBrowserServices(fakes: FakeServices): Services {
   };
 }
 
+/** The production services, except for background location, which Expo Go lacks. */
+function createExpoGoServices(): Services {
+  return {
+    ...createDeviceServices(DEV_SUPPORT_EMAIL),
+    location: createForegroundLocationService(),
+  };
+}
+
 /** Returns the platform's services, with the fakes that `options` ask for in their place. */
 export function createDevServices(options: DevOptions): {
   services: Services;
@@ -53,8 +62,7 @@ export function createDevServices(options: DevOptions): {
 } {
   const fakes = createFakeServices(createClock(options.time), options);
   const { faults, clock, audio, speech, location, pedometer } = fakes;
-  const base =
-    Platform.OS === 'web' ? createBrowserServices(fakes) : createDeviceServices(DEV_SUPPORT_EMAIL);
+  const base = Platform.OS === 'web' ? createBrowserServices(fakes) : createExpoGoServices();
   const services: Services = {
     ...base,
     // Real audio and sensors cannot follow a clock that runs at another speed.

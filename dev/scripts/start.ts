@@ -4,7 +4,10 @@ import { spawnSync } from 'node:child_process';
 console.log(`
 Turnline dev entry
   In a browser: press w, or open the http://localhost address below at phone size.
-  On a phone:   scan the QR code with Expo Go, on the same network as this computer.
+  On a phone:   scan the QR code with Expo Go for SDK 57 (https://expo.dev/go), on the same
+                network as this computer. GPS records only while the app is on screen.
+  On an iPhone: Expo Go also requires an Expo account. Sign in to the app, run \`npx expo login\`,
+                and start with \`EXPO_OFFLINE=0 npm run dev\`.
   The small tab on the right edge opens the dev menu.
 `);
 
@@ -13,8 +16,14 @@ const { status } = spawnSync(
   [require.resolve('expo/bin/cli'), 'start', 'dev', '--go', ...process.argv.slice(2)],
   {
     stdio: 'inherit',
-    // These stop Expo from contacting its servers, so the command also works with no internet.
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+    env: {
+      // These stop Expo from contacting its servers, so the command also works with no internet.
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // The root tsconfig.json covers dev/. Expo would otherwise write a second one there.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...process.env,
+    },
   },
 );
 process.exitCode = status ?? 1;
