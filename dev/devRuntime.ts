@@ -1,9 +1,12 @@
+import { Platform } from 'react-native';
+
 import type { Services } from '../src/services/services';
 import type { Stores } from '../src/stores/createStores';
 import { getLaunchStore } from '../src/stores/launchStore';
 import { createDevServices } from './createDevServices';
 import { readDevOptions, type DevOptions } from './devOptions';
 import type { FakeServices } from './fakes/createFakeServices';
+import { createFontScaleSimulator } from './fakes/fontScale';
 import { loadSampleData } from './sample/loadSampleData';
 
 export interface DevRuntime {
@@ -29,6 +32,8 @@ export async function startDevRuntime(): Promise<DevRuntime> {
   if (stores) await loadSampleData(stores.userData, services.clock, options);
   const runtime = { options, services, fakes, stores };
   // End-to-end tests drive the clock and the fakes through this global.
-  Object.assign(globalThis, { turnline: runtime });
+  if (Platform.OS === 'web') {
+    Object.assign(globalThis, { turnline: { ...runtime, setFontScale: createFontScaleSimulator() } });
+  }
   return runtime;
 }
