@@ -66,6 +66,7 @@ test('a rising Beep Rhythm starts the pulses when it reaches the calibration', a
   // Level 2, at 9 km/h, starts 63 s after the countdown.
   await advanceTime(page, 60_000);
   await expect(getText(page, '160 steps/min')).toBeVisible();
+  expect(await countPulses(page, 15_000)).toBe(40);
 });
 
 test('no pulse outlives the run', async ({ page }) => {

@@ -57,7 +57,8 @@ export async function loadBeepPlayer(
   let outputs: BeepOutputs = {
     hasBeeps: isTest || settings.beepsEnabled,
     hasSpeech: settings.spokenLevelsEnabled,
-    hasHaptics: settings.hapticSupport !== 'unsupported',
+    // A pulse on each beep would be felt as an extra step of the haptic guide.
+    hasHaptics: settings.hapticSupport !== 'unsupported' && setup.haptic === 'off',
   };
   let isLive = false;
   let cancelTick: CancelTimer | null = null;
