@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View, type Role } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { joinFacts } from '../i18n/joinFacts';
 import { PALETTES, type Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
@@ -28,14 +29,16 @@ function RowContent({
   value,
   accessory,
 }: RowContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
+        {value !== undefined && hasLargeText && <AppText variant="metricSmall">{value}</AppText>}
         {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <AppText variant="metricSmall" align="right" style={styles.value}>
           {value}
         </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { ColorRole } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -18,7 +19,11 @@ interface MetricRowProps {
 
 /** Two to four divided columns, each a bold figure above its caption. */
 export function MetricRow({ metrics, color = 'text' }: MetricRowProps): ReactElement {
-  const dividerStyle = { borderLeftWidth: 1, borderLeftColor: useColors().border };
+  // Large text wraps the columns onto several lines, where a divider would start a line.
+  const dividerStyle = {
+    borderLeftWidth: useHasLargeText() ? 0 : 1,
+    borderLeftColor: useColors().border,
+  };
   const characterCount = metrics.reduce((count, metric) => count + metric.value.length, 0);
   // More than 14 figures at the large size do not fit a card on a 320-point screen.
   const variant = characterCount > 14 ? 'metricSmall' : 'metric';

@@ -14,6 +14,12 @@ export function Row({ isSpread = false, style, ...viewProps }: RowProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: spacing.sm,
+  },
   spread: { justifyContent: 'space-between' },
 });

@@ -42,7 +42,16 @@ export function Screen({ children, footer, isScrollable = true }: ScreenProps): 
         ) : (
           children
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -55,5 +64,7 @@ export const pageStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: PAGE_GUTTER, paddingVertical: spacing.md },
+  // A footer with a notice can outgrow a small screen at a large text size.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  footerContent: { gap: spacing.sm, paddingHorizontal: PAGE_GUTTER, paddingVertical: spacing.md },
 });

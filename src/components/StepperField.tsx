@@ -80,6 +80,7 @@ export function StepperField({
             maxLength={MAX_INPUT_LENGTH}
             maxFontSizeMultiplier={1.4}
             selectTextOnFocus
+            inputAccessoryViewButtonLabel={t('common.done')}
             style={[
               styles.input,
               { color: colors.text, borderColor: error ? colors.primary : colors.border },

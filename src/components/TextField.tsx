@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, spacing } from '../theme/tokens';
@@ -15,6 +16,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={styles.field}>
@@ -22,6 +24,8 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={2}
+        // The iOS number pads have no return key of their own.
+        inputAccessoryViewButtonLabel={t('common.done')}
         placeholderTextColor={colors.textSecondary}
         style={[
           styles.input,

@@ -15,7 +15,7 @@ import {
 } from './workout';
 
 /** The message of each validation issue. The screen translates it. */
-export type PracticeFormError =
+type PracticeFormError =
   'nameMissing' | 'nameTooLong' | 'speed' | 'speedBelowLevelOne' | 'duration' | 'repeats';
 
 export interface PracticeFormContext {

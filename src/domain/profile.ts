@@ -7,10 +7,10 @@ export const sexCategorySchema = z.enum(['male', 'female', 'any', 'unspecified']
 export type SexCategory = z.infer<typeof sexCategorySchema>;
 
 export const testTypeSchema = z.enum(['beep', 'bleep', 'pacer', 'shuttle']);
-export type TestType = z.infer<typeof testTypeSchema>;
+type TestType = z.infer<typeof testTypeSchema>;
 
 export const sourceStatusSchema = z.enum(['verified', 'reported', 'outdated']);
-export type SourceStatus = z.infer<typeof sourceStatusSchema>;
+type SourceStatus = z.infer<typeof sourceStatusSchema>;
 
 /** Only `minimumPass` is a pass mark. */
 export const targetMeaningSchema = z.enum([

@@ -1,7 +1,7 @@
 import type { Profile, SexCategory } from './profile';
 import type { Exactness } from './protocol';
 
-export type Availability = Exactness | 'runningRef';
+type Availability = Exactness | 'runningRef';
 
 /** Filters combine with AND. Null is no filter. */
 export interface ProfileFilter {

@@ -76,7 +76,7 @@ export type SessionKind = Session['kind'];
  * One point per 5 s of a run: active seconds, cumulative metres, latitude and longitude.
  * Watch runs have null coordinates.
  */
-export const trackPointSchema = z.tuple([
+const trackPointSchema = z.tuple([
   z.number().nonnegative(),
   z.number().nonnegative(),
   z.number().min(-90).max(90).nullable(),

@@ -16,7 +16,7 @@ const repeatFields = {
   recoveryS: phaseDurationSchema,
   repeats: z.int().min(REPEAT_RANGE.min).max(REPEAT_RANGE.max),
 };
-export const protocolFields = {
+const protocolFields = {
   protocolId: z.string(),
   exactness: exactnessSchema,
   notation: notationSchema,

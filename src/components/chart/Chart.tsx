@@ -15,7 +15,7 @@ const BOTTOM_MARGIN = 26;
 /** Keeps a marker at either end of the x axis inside the chart. */
 const X_INSET = 10;
 
-export interface Tick {
+interface Tick {
   value: number;
   label: string;
 }

@@ -61,7 +61,8 @@ export function PocketLock({ statusText, description, onUnlock }: PocketLockProp
           onPressIn={() => animateHold(1, UNLOCK_HOLD_MS)}
           onPressOut={() => animateHold(0, 150)}
           // A screen reader's double tap is deliberate, so it needs no hold.
-          accessibilityActions={[{ name: 'activate' }]}
+          accessibilityActions={[{ name: 'activate', label: t('guide.lock.unlock') }]}
+          onAccessibilityTap={onUnlock}
           onAccessibilityAction={onUnlock}
           style={[styles.button, { backgroundColor: colors.inset }]}
         >

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { TouchableCard } from '../../components/Card';
 import { IconTile, type IconName } from '../../components/Icon';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinFacts } from '../../i18n/joinFacts';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
-
-/** Above this text scale a tile takes the full width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface ActionTileProps {
   title: string;
@@ -28,13 +26,13 @@ export function ActionTile({
   onPress,
   isDisabled = false,
 }: ActionTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <TouchableCard
       label={joinFacts([title, subtitle])}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={[styles.tile, fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidth]}
+      style={[styles.tile, hasLargeText && styles.fullWidth]}
     >
       <IconTile name={isDisabled ? 'lock-closed' : icon} tone={isDisabled ? 'neutral' : tone} />
       <View>
