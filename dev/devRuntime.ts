@@ -33,7 +33,9 @@ export async function startDevRuntime(): Promise<DevRuntime> {
   const runtime = { options, services, fakes, stores };
   // End-to-end tests drive the clock and the fakes through this global.
   if (Platform.OS === 'web') {
-    Object.assign(globalThis, { turnline: { ...runtime, setFontScale: createFontScaleSimulator() } });
+    Object.assign(globalThis, {
+      turnline: { ...runtime, setFontScale: createFontScaleSimulator() },
+    });
   }
   return runtime;
 }

@@ -16,7 +16,7 @@ export function createFontScaleSimulator(): (fontScale: number) => void {
     currentScale = fontScale;
     const rules = Object.values(typography).map(({ fontSize = 0, lineHeight = 0 }) => {
       const scale = Math.min(fontScale, getMaxFontScale({ fontSize }));
-      return `[style*="Figtree"][style*="font-size: ${fontSize}px"]:not([role="tab"] *) {
+      return `[style*="Figtree"][style*="font-size: ${fontSize}px"]:not([role="tab"] *, svg *) {
         font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
     });
     styleElement.textContent = fontScale === 1 ? '' : rules.join('\n');

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
@@ -25,6 +26,8 @@ interface RenderOptions extends TestOptions, SampleOptions {
 }
 
 export async function mountApp(services: TestServices): Promise<void> {
+  // Lists and navigators start timers of their own, which would otherwise fire outside `act`.
+  jest.useFakeTimers();
   render(
     <>
       <App services={services} />

@@ -1,7 +1,8 @@
 /** Runs in the page. Returns a description of each accessibility or layout fault on the screen. */
 export function findLayoutFaults(): string[] {
   const MIN_TOUCH_SIZE = 44;
-  const CONTROLS = '[role=button], [role=radio], [role=switch], [role=tab], [role=link], input, textarea';
+  const CONTROLS =
+    '[role=button], [role=radio], [role=switch], [role=tab], [role=link], input, textarea';
 
   const isShown = (element: Element) =>
     element.checkVisibility() && !element.closest('[aria-hidden="true"]');
@@ -10,13 +11,18 @@ export function findLayoutFaults(): string[] {
   function isInHorizontalScroller(element: Element | null): boolean {
     if (!element) return false;
     return (
-      getComputedStyle(element).overflowX === 'auto' || isInHorizontalScroller(element.parentElement)
+      getComputedStyle(element).overflowX === 'auto' ||
+      isInHorizontalScroller(element.parentElement)
     );
   }
 
   /** Returns the words of `node` that do not fit on one line. Browsers break them mid-word. */
   function findBrokenWords(node: Node): string[] {
-    return [...node.textContent.matchAll(/[\p{L}\d]+(?:[.,:]\d+)*/gu)]
+    // Addresses and package names can be longer than a line at any size.
+    const text = node.textContent.replace(/\S*\p{L}[.@/-]\p{L}\S*/gu, (address) =>
+      ' '.repeat(address.length),
+    );
+    return [...text.matchAll(/[\p{L}\d]+(?:[.,:]\d+)*/gu)]
       .filter((match) => {
         const range = document.createRange();
         range.setStart(node, match.index);
@@ -44,7 +50,8 @@ export function findLayoutFaults(): string[] {
     if (!node.textContent.trim() || !isShown(element)) continue;
     const { left, right } = element.getBoundingClientRect();
     const isOffScreen = left < -1 || right > window.innerWidth + 1;
-    if (isOffScreen && !isInHorizontalScroller(element)) faults.push(`off screen: ${node.textContent}`);
+    if (isOffScreen && !isInHorizontalScroller(element))
+      faults.push(`off screen: ${node.textContent}`);
     if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1) {
       faults.push(`clipped: ${node.textContent}`);
     }
