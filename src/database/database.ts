@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../domain/taskQueue';
 import { migrateDatabase } from './migrations';
 import { runTransaction, type Query, type SqlConnection } from './sqlConnection';
 
@@ -22,12 +23,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     throw error;
   }
 
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   function execute<Result>(query: Query<Result>): Promise<Result> {
-    const result = queueTail.then(() => query(connection));
-    // The caller receives a rejection through `result`; the queue only waits for it.
-    queueTail = Promise.allSettled([result]);
-    return result;
+    return enqueueTask(() => query(connection));
   }
 
   return { execute, transact: (query) => execute(() => runTransaction(connection, query)) };

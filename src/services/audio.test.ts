@@ -145,6 +145,14 @@ test('loading a track releases the previous one', async () => {
   expect(player.release).toHaveBeenCalled();
 });
 
+test('of two tracks that load at once, the later releases the earlier', async () => {
+  const { player, loadTrack } = setUp();
+
+  await Promise.all([loadTrack(), loadTrack()]);
+
+  expect(player.release).toHaveBeenCalled();
+});
+
 test('finishing keeps the track until the end sound is over', async () => {
   const { player, nextPlayer, loadTrack } = setUp();
   const finishing = (await loadTrack()).finish();

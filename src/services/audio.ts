@@ -22,6 +22,7 @@ import {
   type SoundName,
 } from '../domain/audio/cueTrack';
 import { loadSoundBank, renderWav } from '../domain/audio/wav';
+import { createTaskQueue } from '../domain/taskQueue';
 import type { AudioStorage } from './audioStorage';
 import type { Clock } from './clock';
 
@@ -108,20 +109,20 @@ function waitForStatus(
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     const subscription = player.addListener('playbackStatusUpdate', (status: AudioStatus) => {
-      if (status.error || status[flag]) settle(status.error);
+      if (status.error || status[flag]) settlePromise(status.error);
     });
     const cancelTimeout = clock.startTimer(
-      () => settle(`no ${flag} status within ${PLAYER_TIMEOUT_MS} ms`),
+      () => settlePromise(`no ${flag} status within ${PLAYER_TIMEOUT_MS} ms`),
       PLAYER_TIMEOUT_MS,
     );
-    function settle(errorMessage: string | null): void {
+    function settlePromise(errorMessage: string | null): void {
       subscription.remove();
       cancelTimeout();
       if (errorMessage) reject(new Error(`Audio player failed: ${errorMessage}`));
       else resolve();
     }
     // The player loads on another thread, so its event can precede the listener.
-    if (flag === 'isLoaded' && player.isLoaded) settle(null);
+    if (flag === 'isLoaded' && player.isLoaded) settlePromise(null);
   });
 }
 
@@ -134,7 +135,9 @@ function releasePlayer(player: AudioPlayer): void {
 
 export function createAudioService(clock: Clock, storage: AudioStorage): AudioService {
   let activePlayback: Playback | null = null;
-  let isLoadingTrack = false;
+  let pendingLoadCount = 0;
+  // Loads are queued: they write the same file, and each must release the track before it.
+  const enqueueTask = createTaskQueue();
 
   async function readSoundFile(sound: SoundName): Promise<Uint8Array> {
     const asset = await Asset.fromModule(SOUND_MODULES[sound]).downloadAsync();
@@ -143,7 +146,7 @@ export function createAudioService(clock: Clock, storage: AudioStorage): AudioSe
 
   async function playSound(sound: SoundName, volume: number): Promise<void> {
     // A track's mode has priority: a sound check can still be playing when a test starts.
-    if (!activePlayback && !isLoadingTrack) await setAudioMode('mixWithOthers');
+    if (!activePlayback && pendingLoadCount === 0) await setAudioMode('mixWithOthers');
     const player = createAudioPlayer(SOUND_MODULES[sound]);
     try {
       player.volume = volume;
@@ -240,9 +243,9 @@ export function createAudioService(clock: Clock, storage: AudioStorage): AudioSe
   }
 
   function loadTrack(track: CueTrack, options: PlaybackOptions): Promise<Playback> {
-    isLoadingTrack = true;
-    return openTrack(track, options).finally(() => {
-      isLoadingTrack = false;
+    pendingLoadCount += 1;
+    return enqueueTask(() => openTrack(track, options)).finally(() => {
+      pendingLoadCount -= 1;
     });
   }
 

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { countPendingChanges, markDelivered } from '../database/watchSync';
 import { SYNC_FORMAT_VERSION, type PhoneMessage } from '../domain/syncMessage';
 import { hasWatchApp, type SyncProgress } from '../domain/syncStatus';
+import { createTaskQueue } from '../domain/taskQueue';
 import { reportError } from '../services/reportError';
 import type { ContextMessage } from '../services/watchLink';
 import type { StoreDependencies } from './storeDependencies';
@@ -38,7 +39,7 @@ export function createSyncStore({
   /** Messages that have reached the watch and are not marked in the database yet. */
   const deliveredMessages: PhoneMessage[] = [];
   let sentContextJson: string | null = null;
-  let queueTail = loadLastSyncedAt();
+  const enqueueTask = createTaskQueue();
 
   async function loadLastSyncedAt(): Promise<void> {
     try {
@@ -99,11 +100,11 @@ export function createSyncStore({
   }
 
   /** Runs `task` after every earlier one, and sets `failureFlag` to whether it threw. */
-  function enqueueTask(
+  function enqueueTransfer(
     task: () => Promise<void>,
     failureFlag: 'hasReceiveFailed' | 'hasSendFailed',
   ): Promise<void> {
-    queueTail = queueTail.then(async () => {
+    return enqueueTask(async () => {
       try {
         await task();
         store.setState({ [failureFlag]: false });
@@ -112,18 +113,17 @@ export function createSyncStore({
         store.setState({ [failureFlag]: true });
       }
     });
-    return queueTail;
   }
 
   function enqueueSend(): Promise<void> {
-    return enqueueTask(sendToWatch, 'hasSendFailed');
+    return enqueueTransfer(sendToWatch, 'hasSendFailed');
   }
 
   function syncNow(): Promise<void> {
     store.setState({ connection: watch.channel.getConnection() });
     // The watch may be another one, or its app may have been installed again.
     sentContextJson = null;
-    void enqueueTask(receiveFromWatch, 'hasReceiveFailed');
+    void enqueueTransfer(receiveFromWatch, 'hasReceiveFailed');
     return enqueueSend();
   }
 
@@ -137,6 +137,7 @@ export function createSyncStore({
   });
   userData.subscribe(() => void enqueueSend());
   settings.subscribe(() => void enqueueSend());
+  void enqueueTask(loadLastSyncedAt);
   void syncNow();
   return store;
 }

@@ -6,6 +6,7 @@ import {
   startRun,
   type RunState,
 } from '../../domain/run/runMachine';
+import { createTaskQueue } from '../../domain/taskQueue';
 import { calculateSpeedKmh } from '../../domain/units';
 import type { StopWatching } from '../../services/location';
 import { reportError } from '../../services/reportError';
@@ -28,8 +29,9 @@ export function createPaceTracker({ services, i18n }: StoreDependencies): PaceTr
   const { clock, location } = services;
   let runs: { stage: RunState; count: RunState } | null = null;
   let isWatching = false;
-  // Each change waits for the previous one, so that a stop never overtakes its start.
-  let watch: Promise<StopWatching | null> = Promise.resolve(null);
+  let stopWatching: StopWatching | null = null;
+  // Changes are queued, so that a stop cannot overtake the start before it.
+  const enqueueTask = createTaskQueue();
 
   function handleFix(fix: Fix): void {
     runs &&= {
@@ -38,26 +40,23 @@ export function createPaceTracker({ services, i18n }: StoreDependencies): PaceTr
     };
   }
 
-  function startWatching(): Promise<StopWatching> {
+  async function applyWatching(shouldWatch: boolean): Promise<void> {
+    await stopWatching?.();
+    stopWatching = null;
+    if (!shouldWatch) return;
     const title = i18n.t('guide.calibration.notification.title');
     const body = i18n.t('guide.calibration.notification.body');
-    return location.watchFixes({ title, body }, handleFix);
+    stopWatching = await location.watchFixes({ title, body }, handleFix);
   }
 
   return {
     setWatching(shouldWatch) {
       if (shouldWatch === isWatching) return;
       isWatching = shouldWatch;
-      watch = watch
-        .then(async (stopWatching) => {
-          await stopWatching?.();
-          return shouldWatch ? startWatching() : null;
-        })
-        .catch((error: unknown) => {
-          // The live screen shows the missing pace.
-          reportError('Calibration location watch failed', error);
-          return null;
-        });
+      enqueueTask(() => applyWatching(shouldWatch)).catch((error: unknown) => {
+        // The live screen shows the missing pace.
+        reportError('Calibration location watch failed', error);
+      });
     },
     startStage() {
       const nowMs = clock.getWallTimeMs();

@@ -1,5 +1,6 @@
 import type { Fix } from '../../domain/run/fix';
 import { classifySignal, type SignalStatus } from '../../domain/run/signal';
+import { createTaskQueue } from '../../domain/taskQueue';
 import type { LocationAccess, StopWatching } from '../../services/location';
 import { reportError } from '../../services/reportError';
 import type { StoreDependencies } from '../storeDependencies';
@@ -27,7 +28,7 @@ export function createGpsMonitor(
   let searchStartMs = 0;
   let latestFix: Fix | null = null;
   // Changes are queued, so that a stop cannot overtake the start before it.
-  let queueTail = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function handleFix(deviceFix: Fix): void {
     const fix = runClock.convertFix(deviceFix);
@@ -54,15 +55,13 @@ export function createGpsMonitor(
     access = nextAccess;
   }
 
-  function enqueue(change: () => Promise<unknown>): Promise<void> {
-    queueTail = queueTail.then(change).then(
-      () => undefined,
-      (error: unknown) => {
-        reportError('Changing location updates failed', error);
-        access = 'failed';
-      },
-    );
-    return queueTail;
+  async function enqueueChange(change: () => Promise<unknown>): Promise<void> {
+    try {
+      await enqueueTask(change);
+    } catch (error) {
+      reportError('Changing location updates failed', error);
+      access = 'failed';
+    }
   }
 
   return {
@@ -70,7 +69,7 @@ export function createGpsMonitor(
       access === 'granted'
         ? classifySignal(latestFix, searchStartMs, runClock.getTimeMs())
         : access,
-    setEnabled: (isEnabled) => enqueue(() => applyEnabled(isEnabled)),
-    requestAccess: () => enqueue(() => location.requestAccess()),
+    setEnabled: (isEnabled) => enqueueChange(() => applyEnabled(isEnabled)),
+    requestAccess: () => enqueueChange(() => location.requestAccess()),
   };
 }
