@@ -1,7 +1,14 @@
 import type { Checkpoint } from '../domain/checkpoint';
-import { sessionSchema, type TrackPoint } from '../domain/session';
+import { sessionRecordSchema } from '../domain/session';
+import { reportError } from '../services/reportError';
 import { findRevision } from './sessionRecords';
 import { upsertRow, type SqlConnection } from './sqlConnection';
+
+interface CheckpointRow {
+  session_id: string;
+  session: string;
+  resume_state: string;
+}
 
 /** Replaces the checkpoint's state, and appends only the points that are not stored yet. */
 export async function saveCheckpoint(
@@ -29,20 +36,31 @@ export async function saveCheckpoint(
   );
 }
 
-/** Returns the most recently started checkpoint, or null. */
+/**
+ * Returns the most recently started checkpoint that is valid, or null. An invalid one is skipped,
+ * so that it cannot prevent every launch, and stays stored until Delete all.
+ */
 export async function findCheckpoint(connection: SqlConnection): Promise<Checkpoint | null> {
-  const [row] = await connection.getAllAsync<{ session: string; resume_state: string }>(
-    'SELECT session, resume_state FROM checkpoints ORDER BY rowid DESC LIMIT 1',
+  const rows = await connection.getAllAsync<CheckpointRow>(
+    'SELECT session_id, session, resume_state FROM checkpoints ORDER BY rowid DESC',
     [],
   );
-  if (!row) return null;
-  const session = sessionSchema.parse(JSON.parse(row.session));
-  const pointRows = await connection.getAllAsync<{ points: string }>(
-    'SELECT points FROM checkpoint_points WHERE session_id = ? ORDER BY start_index',
-    [session.id],
-  );
-  const track = pointRows.flatMap(({ points }): TrackPoint[] => JSON.parse(points));
-  return { session, track, resumeState: JSON.parse(row.resume_state) };
+  for (const row of rows) {
+    const pointRows = await connection.getAllAsync<{ points: string }>(
+      'SELECT points FROM checkpoint_points WHERE session_id = ? ORDER BY start_index',
+      [row.session_id],
+    );
+    try {
+      const record = sessionRecordSchema.parse({
+        session: JSON.parse(row.session),
+        track: pointRows.flatMap(({ points }) => JSON.parse(points)),
+      });
+      return { ...record, resumeState: JSON.parse(row.resume_state) };
+    } catch (error) {
+      reportError(`The checkpoint of session ${row.session_id} is invalid`, error);
+    }
+  }
+  return null;
 }
 
 export async function deleteCheckpoint(

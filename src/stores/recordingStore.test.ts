@@ -68,6 +68,26 @@ describe('checkpoints', () => {
   });
 });
 
+describe('an invalid checkpoint', () => {
+  it.each([
+    `UPDATE checkpoints SET session = '{}'`,
+    `UPDATE checkpoints SET resume_state = '{'`,
+    `UPDATE checkpoint_points SET points = '[['`,
+  ])('does not prevent the launch after %s', async (sql) => {
+    await recording.getState().writeCheckpoint(checkpoint);
+    services.sqlite.run(sql);
+
+    expect(await relaunchApp()).toEqual({ status: 'idle' });
+  });
+
+  it('does not hide an earlier valid one', async () => {
+    await recording.getState().writeCheckpoint(checkpoint);
+    services.sqlite.run(`INSERT INTO checkpoints VALUES (?, '{}', '{}', 0)`, [buildRun().id]);
+
+    expect(await relaunchApp()).toEqual({ status: 'interrupted', checkpoint });
+  });
+});
+
 describe('a save on a full disk', () => {
   beforeEach(async () => {
     await recording.getState().writeCheckpoint(checkpoint);
