@@ -1,5 +1,5 @@
 import { createTestServices } from '../../dev/testing/testServices';
-import { createSettingsStore } from './settingsStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 const DEFAULT_SETTINGS = {
   units: 'metric',
@@ -109,5 +109,34 @@ describe('the language', () => {
     services.deviceLocale.setLocaleTag('es-ES');
 
     expect(store.getState()).toMatchObject({ language: 'en', localeTag: 'en-ES' });
+  });
+});
+
+describe('two overlapping updates', () => {
+  function updateTwice(store: SettingsStore): Promise<unknown> {
+    const { updateSettings } = store.getState();
+    return Promise.allSettled([
+      updateSettings({ volume: 0.5 }),
+      updateSettings({ language: 'es' }),
+    ]);
+  }
+
+  it('are both reverted when neither can be stored', async () => {
+    const { services, store } = await openSettings();
+    services.faults.add('diskFull');
+
+    await updateTwice(store);
+
+    expect(store.getState().settings).toEqual(DEFAULT_SETTINGS);
+  });
+
+  it('leave the stored settings in memory when only the first fails', async () => {
+    const { services, store } = await openSettings();
+    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('EIO'));
+
+    await updateTwice(store);
+
+    const reopenedStore = await createSettingsStore(services);
+    expect(store.getState().settings).toEqual(reopenedStore.getState().settings);
   });
 });

@@ -45,21 +45,28 @@ export async function createSettingsStore({
   }
 
   const initialState = resolveSettings(await readStoredValue(keyValueStorage));
+  let storedSettings = initialState.settings;
+  let updateCount = 0;
   const store = createStore<SettingsState>((set, get) => ({
     ...initialState,
     async updateSettings(changes) {
-      const previousSettings = get().settings;
-      set(resolveSettings({ ...previousSettings, ...changes }));
+      set(resolveSettings({ ...get().settings, ...changes }));
+      const { settings } = get();
+      updateCount += 1;
+      const updateNumber = updateCount;
       try {
-        await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(get().settings));
+        await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+        storedSettings = settings;
       } catch (error) {
-        set(resolveSettings(previousSettings));
+        // A later update writes these changes too, and reverts them if it fails.
+        if (updateNumber === updateCount) set(resolveSettings(storedSettings));
         throw error;
       }
     },
     async resetSettings() {
       await keyValueStorage.removeItem(STORAGE_KEY);
       set(resolveSettings({}));
+      storedSettings = get().settings;
     },
   }));
   deviceLocale.subscribe(() => store.setState(resolveSettings(store.getState().settings)));
