@@ -1,4 +1,5 @@
 import type { Session } from '../domain/session';
+import { findLatestTest } from './protocolTests';
 import { selectSessions } from './sessions';
 import type { SqlConnection } from './sqlConnection';
 
@@ -16,10 +17,6 @@ export async function listPlanHistory(
     'WHERE started_at >= ? ORDER BY started_at DESC, id DESC LIMIT ?',
     [startMs, MAX_SESSION_COUNT],
   );
-  const earlierTests = await selectSessions(
-    connection,
-    'WHERE protocol_id = ? AND started_at < ? ORDER BY started_at DESC, id DESC LIMIT 1',
-    [protocolId, startMs],
-  );
-  return [...recentSessions, ...earlierTests];
+  const earlierTest = await findLatestTest(connection, protocolId, startMs);
+  return earlierTest ? [...recentSessions, earlierTest] : recentSessions;
 }

@@ -9,3 +9,17 @@ export function listProtocolTests(
 ): Promise<TestSession[]> {
   return selectSessions(connection, 'WHERE protocol_id = ? ORDER BY started_at, id', [protocolId]);
 }
+
+/** Returns the latest direct test on `protocolId` that started before `endMs`, or null. */
+export async function findLatestTest(
+  connection: SqlConnection,
+  protocolId: string,
+  endMs = Number.MAX_SAFE_INTEGER,
+): Promise<TestSession | null> {
+  const [test = null] = await selectSessions<TestSession>(
+    connection,
+    'WHERE protocol_id = ? AND started_at < ? ORDER BY started_at DESC, id DESC LIMIT 1',
+    [protocolId, endMs],
+  );
+  return test;
+}

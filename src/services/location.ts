@@ -3,6 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
 import type { Fix } from '../domain/run/fix';
+import { reportError } from './reportError';
 
 /** `undetermined` means that the system will show its permission prompt on request. */
 export type LocationAccess = 'granted' | 'approximate' | 'undetermined' | 'denied' | 'servicesOff';
@@ -40,7 +41,7 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     // A registration survives a killed process. With no listener, it belongs to no session.
     if (listeners.size === 0) return Location.stopLocationUpdatesAsync(TASK_NAME);
     // The missing fixes appear to the user as a lost signal.
-    if (error) return console.warn(`Location update failed: ${error.message}`);
+    if (error) return reportError('Location update failed', error);
     for (const fix of convertToFixes(data.locations)) {
       listeners.forEach((listener) => listener(fix));
     }
