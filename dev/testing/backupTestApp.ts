@@ -1,18 +1,10 @@
 import { readUserRecords, restoreUserRecords } from '../../src/database/userRecords';
 import { serializeBackup } from '../../src/domain/backup';
 import type { UserRecords } from '../../src/domain/userRecords';
-import type { Stores } from '../../src/stores/createStores';
-import {
-  createTestServices,
-  createTestStores,
-  flushPromises,
-  type TestOptions,
-  type TestServices,
-} from './testServices';
+import { createStoreHarness, type StoreHarness } from './storeHarness';
+import { flushPromises, type TestOptions } from './testServices';
 
-export interface BackupTestApp {
-  services: TestServices;
-  stores: Stores;
+export interface BackupTestApp extends StoreHarness {
   readRecords(): Promise<UserRecords>;
   /** Picks a backup of `records`, which leaves its preview open. */
   pickRecords(records: UserRecords): Promise<void>;
@@ -28,8 +20,7 @@ export async function openBackupTestApp(
   storedRecords?: UserRecords,
   options?: TestOptions,
 ): Promise<BackupTestApp> {
-  const services = await createTestServices(options);
-  const stores = await createTestStores(services);
+  const { services, stores } = await createStoreHarness(options);
   const { read, commit } = stores.userData.getState();
   const { pickBackup, restoreBackup } = stores.backup.getState();
   if (storedRecords) await commit((connection) => restoreUserRecords(connection, storedRecords));

@@ -1,19 +1,10 @@
-import { selectSessions } from '../../src/database/sessions';
 import type { Session } from '../../src/domain/session';
 import { phoneMessageSchema, type PhoneMessage } from '../../src/domain/syncMessage';
-import type { Stores } from '../../src/stores/createStores';
 import type { FakeWatchLinkModule } from '../fakes/watchLinkModule';
-import {
-  createTestServices,
-  createTestStores,
-  flushPromises,
-  type TestOptions,
-  type TestServices,
-} from './testServices';
+import { createStoreHarness, listSavedSessions, type StoreHarness } from './storeHarness';
+import { flushPromises, type TestOptions } from './testServices';
 
-interface SyncedPhone {
-  services: TestServices;
-  stores: Stores;
+interface SyncedPhone extends StoreHarness {
   module: FakeWatchLinkModule;
   /** Delivers `messages` from the watch, and waits for the sync that they start. */
   receive(...messages: object[]): Promise<void>;
@@ -24,8 +15,7 @@ interface SyncedPhone {
 
 /** Opens the stores beside a reachable watch, and waits for the sync at launch. */
 export async function openSyncedPhone(options: TestOptions = {}): Promise<SyncedPhone> {
-  const services = await createTestServices({ watch: 'synced', ...options });
-  const stores = await createTestStores(services);
+  const { services, stores } = await createStoreHarness({ watch: 'synced', ...options });
   const { module } = services.watch;
   await flushPromises();
   return {
@@ -36,8 +26,7 @@ export async function openSyncedPhone(options: TestOptions = {}): Promise<Synced
       for (const message of messages) module.receiveMessage(JSON.stringify(message));
       await flushPromises();
     },
-    listSessions: () =>
-      stores.userData.getState().read((connection) => selectSessions(connection, 'ORDER BY id')),
+    listSessions: () => listSavedSessions({ services, stores }),
     listDelivered: (type) =>
       module.deliveredMessages
         .map((json) => phoneMessageSchema.parse(JSON.parse(json)))

@@ -1,21 +1,23 @@
 import {
-  createBeepHarness,
   HELD_WORKOUT,
-  listSavedSessions,
-  playFor,
+  playSeconds,
   RISING_WORKOUT,
   startBeeps,
   stopAndListSessions,
-  type BeepHarness,
 } from '../../dev/testing/beepSessions';
+import {
+  createStoreHarness,
+  listSavedSessions,
+  type StoreHarness,
+} from '../../dev/testing/storeHarness';
 
-const getPhase = ({ stores }: BeepHarness) => stores.recording.getState().phase;
-const getLive = ({ stores }: BeepHarness) => stores.beep.getState().live;
+const getPhase = ({ stores }: StoreHarness) => stores.recording.getState().phase;
+const getLive = ({ stores }: StoreHarness) => stores.beep.getState().live;
 
 describe('a Formal Test', () => {
   it('records the last completed shuttle, with the time of its beep', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 402);
+    await playSeconds(harness, 402);
 
     expect(await stopAndListSessions(harness)).toMatchObject([
       {
@@ -30,7 +32,7 @@ describe('a Formal Test', () => {
 
   it('records the end of the previous level when stopped just after a level change', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 63.5);
+    await playSeconds(harness, 63.5);
 
     expect(await stopAndListSessions(harness)).toMatchObject([
       { reachedLevel: 1, reachedShuttle: 7 },
@@ -39,16 +41,16 @@ describe('a Formal Test', () => {
 
   it('saves nothing and says so when no shuttle was completed', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 8.9);
+    await playSeconds(harness, 8.9);
 
     expect(await stopAndListSessions(harness)).toEqual([]);
     expect(getPhase(harness).status).toBe('empty');
   });
 
   it('ends without a message when cancelled in the countdown', async () => {
-    const harness = await createBeepHarness();
+    const harness = await createStoreHarness();
     await harness.stores.beep.getState().startTest();
-    await playFor(harness, 2);
+    await playSeconds(harness, 2);
 
     await stopAndListSessions(harness);
 
@@ -57,7 +59,7 @@ describe('a Formal Test', () => {
 
   it('is saved once when Stopped is tapped twice', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 20);
+    await playSeconds(harness, 20);
 
     harness.stores.beep.getState().stopSession();
 
@@ -67,7 +69,7 @@ describe('a Formal Test', () => {
   it('ends by itself at the top of the protocol', async () => {
     const harness = await startBeeps();
 
-    await playFor(harness, 1323);
+    await playSeconds(harness, 1323);
 
     expect(await listSavedSessions(harness)).toMatchObject([
       { reachedLevel: 21, reachedShuttle: 16, durationS: 1321 },
@@ -76,7 +78,7 @@ describe('a Formal Test', () => {
 
   it('uses the protocol and notation of the goal', async () => {
     const harness = await startBeeps(undefined, { goal: 'us-fitnessgram-pacer-male-15' });
-    await playFor(harness, 10);
+    await playSeconds(harness, 10);
 
     expect(await stopAndListSessions(harness)).toMatchObject([
       { protocolId: 'pacer-20m', notation: 'laps' },
@@ -84,7 +86,7 @@ describe('a Formal Test', () => {
   });
 
   it('does not start for a GENERAL goal', async () => {
-    const { stores } = await createBeepHarness({ goal: 'es-mossos-46-26-minimum-male' });
+    const { stores } = await createStoreHarness({ goal: 'es-mossos-46-26-minimum-male' });
 
     await expect(stores.beep.getState().startTest()).rejects.toThrow('needs an EXACT goal');
   });
@@ -111,7 +113,7 @@ describe('a Formal Test', () => {
 
   it('keeps its result for Retry when the disk is full', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 20);
+    await playSeconds(harness, 20);
     harness.services.faults.add('diskFull');
 
     await stopAndListSessions(harness);
@@ -126,7 +128,7 @@ describe('a Formal Test', () => {
 describe('Beep Rhythm', () => {
   it('records what was played and no result', async () => {
     const harness = await startBeeps({ ...RISING_WORKOUT, startLevel: 8 });
-    await playFor(harness, 20);
+    await playSeconds(harness, 20);
 
     const [session] = await stopAndListSessions(harness);
 
@@ -137,7 +139,7 @@ describe('Beep Rhythm', () => {
   it('plays every repeat of a saved practice and ends after the last work phase', async () => {
     const harness = await startBeeps(HELD_WORKOUT);
 
-    await playFor(harness, 242);
+    await playSeconds(harness, 242);
 
     expect(await listSavedSessions(harness)).toMatchObject([
       { playedShuttleCount: 30, durationS: 240 },
@@ -147,23 +149,23 @@ describe('Beep Rhythm', () => {
   it('ends a looped practice with the end sound', async () => {
     const harness = await startBeeps(HELD_WORKOUT);
 
-    await playFor(harness, 242);
+    await playSeconds(harness, 242);
 
     expect(harness.services.audio.playedSounds).toEqual(['end']);
   });
 
   it('does not count paused time', async () => {
     const harness = await startBeeps(HELD_WORKOUT);
-    await playFor(harness, 20);
+    await playSeconds(harness, 20);
     harness.stores.beep.getState().pauseSession();
-    await playFor(harness, 300);
+    await playSeconds(harness, 300);
 
     expect(await stopAndListSessions(harness)).toMatchObject([{ durationS: 20 }]);
   });
 
   it('counts down to the unfinished shuttle on resume', async () => {
     const harness = await startBeeps(HELD_WORKOUT);
-    await playFor(harness, 20);
+    await playSeconds(harness, 20);
     harness.stores.beep.getState().pauseSession();
 
     harness.stores.beep.getState().resumeSession();
@@ -177,7 +179,7 @@ describe('Beep Rhythm', () => {
 
   it('continues a recovery where it was paused', async () => {
     const harness = await startBeeps(HELD_WORKOUT);
-    await playFor(harness, 70);
+    await playSeconds(harness, 70);
     harness.stores.beep.getState().pauseSession();
 
     harness.stores.beep.getState().resumeSession();
@@ -214,7 +216,7 @@ describe('audio', () => {
     ['a finished practice', HELD_WORKOUT, 300],
   ])('is released at the end of %s', async (_, workout, durationS) => {
     const harness = await startBeeps(workout);
-    await playFor(harness, durationS);
+    await playSeconds(harness, durationS);
 
     await stopAndListSessions(harness);
 
@@ -222,7 +224,7 @@ describe('audio', () => {
   });
 
   it('that cannot be loaded starts no session', async () => {
-    const harness = await createBeepHarness();
+    const harness = await createStoreHarness();
     harness.services.audio.isFailing = true;
 
     await expect(harness.stores.beep.getState().startTest()).rejects.toThrow();

@@ -8,9 +8,10 @@ import {
 } from '../domain/beep/beepSession';
 import type { Checkpoint } from '../domain/checkpoint';
 import type { RhythmWorkout, SessionRequest } from '../domain/workout';
-import { DEFAULT_PROTOCOL_ID, getProtocol } from '../library/library';
+import { getRhythmProtocol } from '../library/requirements';
 import { loadBeepPlayer, type BeepPlayer, type LiveBeep } from './beep/beepPlayer';
 import type { BeepOutputs } from './beep/beepSignals';
+import { hasLiveSession } from './recordingStore';
 import type { StoreDependencies } from './storeDependencies';
 
 /** Beep Rhythm and Formal Tests. The three ways to start reject when the audio cannot be loaded. */
@@ -39,12 +40,20 @@ export function createBeepStore(dependencies: StoreDependencies): BeepStore {
 
   return createStore<BeepStoreState>((set) => {
     async function openSession(setup: BeepSetup, playedS: number): Promise<void> {
-      if (isLoading || recording.getState().phase.status === 'live') {
+      if (isLoading || hasLiveSession(recording)) {
         throw new Error(`Session ${setup.id} cannot start while another is loading or live`);
       }
       isLoading = true;
       try {
-        player = await loadBeepPlayer(dependencies, setup, playedS, (live) => set({ live }));
+        const loadedPlayer = await loadBeepPlayer(dependencies, setup, playedS, (live) =>
+          set({ live }),
+        );
+        // The user can leave the setup screen and start a run while the audio loads.
+        if (hasLiveSession(recording)) {
+          loadedPlayer.release();
+          throw new Error(`Session ${setup.id} cannot start: a run started while it was loading`);
+        }
+        player = loadedPlayer;
       } finally {
         isLoading = false;
       }
@@ -71,7 +80,7 @@ export function createBeepStore(dependencies: StoreDependencies): BeepStore {
       live: null,
       async startTest() {
         const goal = userData.getState().activeGoal;
-        const protocol = getProtocol(goal?.rhythmProtocolId ?? DEFAULT_PROTOCOL_ID);
+        const protocol = getRhythmProtocol(goal);
         const workout = createRisingWorkout(goal, protocol, 1);
         if (workout.exactness !== 'EXACT') {
           throw new Error(`A Formal Test needs an EXACT goal and protocol; got ${protocol.id}`);

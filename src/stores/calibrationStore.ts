@@ -104,16 +104,16 @@ export function createCalibrationStore(dependencies: StoreDependencies): Calibra
   function readSensor(): void {
     const recording = stepRecording;
     store.setState({ averageSpeedKmh: paceTracker.getAverageSpeedKmh() });
-    if (!recording) return dispatch({ type: 'sensorRead', cadenceSpm: null });
+    if (!recording) return dispatchEvent({ type: 'sensorRead', cadenceSpm: null });
     cancelTimer = clock.startTimer(async () => {
       const cadenceSpm = await recording.readCadence();
       if (recording !== stepRecording) return;
       if (cadenceSpm === null) store.setState({ hasSensorFailed: true });
-      dispatch({ type: 'sensorRead', cadenceSpm });
+      dispatchEvent({ type: 'sensorRead', cadenceSpm });
     }, SENSOR_DELAY_MS);
   }
 
-  function dispatch(event: CalibrationEvent): void {
+  function dispatchEvent(event: CalibrationEvent): void {
     const previousFlow = store.getState().flow;
     if (!previousFlow) return;
     const flow = reduceCalibrationFlow(previousFlow, event);
@@ -125,7 +125,10 @@ export function createCalibrationStore(dependencies: StoreDependencies): Calibra
     if (isRunningPhase(flow.phase)) {
       // Ticks fall on multiples of the interval before the next sound, so one lands on the sound.
       const delayMs = getRemainingMs(flow.phase) % TICK_INTERVAL_MS || TICK_INTERVAL_MS;
-      cancelTimer = clock.startTimer(() => dispatch({ type: 'tick', time: readClock() }), delayMs);
+      cancelTimer = clock.startTimer(
+        () => dispatchEvent({ type: 'tick', time: readClock() }),
+        delayMs,
+      );
     } else if (flow.phase.type === 'reading') readSensor();
     else stopStage();
   }
@@ -157,11 +160,11 @@ export function createCalibrationStore(dependencies: StoreDependencies): Calibra
       if (get().pedometerAccess === 'granted') stepRecording = startStepRecording(services, time);
       paceTracker.startStage();
       set({ hasSoundFailed: false });
-      dispatch({ type: 'start', time });
+      dispatchEvent({ type: 'start', time });
     },
-    redoStage: (stageIndex) => dispatch({ type: 'redo', stageIndex }),
-    confirmCadence: (cadenceSpm) => dispatch({ type: 'confirm', cadenceSpm }),
-    finishEarly: () => dispatch({ type: 'finish' }),
+    redoStage: (stageIndex) => dispatchEvent({ type: 'redo', stageIndex }),
+    confirmCadence: (cadenceSpm) => dispatchEvent({ type: 'confirm', cadenceSpm }),
+    finishEarly: () => dispatchEvent({ type: 'finish' }),
     async saveCalibration() {
       const { flow } = get();
       const { calibration: previous, saveCalibration } = userData.getState();

@@ -33,6 +33,10 @@ interface RecordingState {
 
 export type RecordingStore = StoreApi<RecordingState>;
 
+export function hasLiveSession(recording: RecordingStore): boolean {
+  return recording.getState().phase.status === 'live';
+}
+
 export async function createRecordingStore(
   database: Database,
   userData: UserDataStore,

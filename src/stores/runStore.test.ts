@@ -1,21 +1,23 @@
 import { buildGoal } from '../../dev/sample/records';
 import {
   advanceSeconds,
-  createRunHarness,
   findOfferedCheckpoint,
   listSavedRuns,
-  restartProcess,
   startWorkout,
   stopAndReadRun,
-  type RunHarness,
 } from '../../dev/testing/runHarness';
+import {
+  createStoreHarness,
+  restartProcess,
+  type StoreHarness,
+} from '../../dev/testing/storeHarness';
 import { flushPromises, type TestOptions } from '../../dev/testing/testServices';
 import { sessionSchema } from '../domain/session';
 
 const OPEN_REQUEST = { workout: { mode: 'open' }, haptic: 'off', practiceId: null } as const;
 
-async function startOpenRun(options: TestOptions = {}): Promise<RunHarness> {
-  return startWorkout(await createRunHarness(options));
+async function startOpenRun(options: TestOptions = {}): Promise<StoreHarness> {
+  return startWorkout(await createStoreHarness(options));
 }
 
 describe('recording', () => {
@@ -31,7 +33,7 @@ describe('recording', () => {
   });
 
   it('links the run to the active goal', async () => {
-    const harness = await createRunHarness();
+    const harness = await createStoreHarness();
     const goal = buildGoal();
     await harness.stores.userData.getState().saveGoal(goal);
     await startWorkout(harness);
@@ -49,7 +51,7 @@ describe('recording', () => {
   });
 
   it('saves nothing when the countdown is cancelled', async () => {
-    const harness = await createRunHarness();
+    const harness = await createStoreHarness();
     harness.stores.run.getState().startRun(OPEN_REQUEST);
     await advanceSeconds(harness, 3);
     await harness.stores.run.getState().cancelRun();
@@ -135,14 +137,14 @@ describe('GPS', () => {
 
   it('reports updates that the system refused to start', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    const harness = await createRunHarness();
+    const harness = await createStoreHarness();
     jest.spyOn(harness.services.location, 'watchFixes').mockRejectedValueOnce(new Error('Refused'));
     await startWorkout(harness);
     expect(harness.stores.run.getState().gpsStatus).toBe('failed');
   });
 
   it('starts when Location is turned on without leaving the app', async () => {
-    const harness = await createRunHarness({ location: 'servicesOff' });
+    const harness = await createStoreHarness({ location: 'servicesOff' });
     harness.stores.run.getState().previewGps();
     await flushPromises();
     harness.services.location.setScenario('good');
@@ -158,7 +160,7 @@ describe('GPS', () => {
   });
 
   it('turns off in the background before a run', async () => {
-    const { services, stores } = await createRunHarness();
+    const { services, stores } = await createStoreHarness();
     stores.run.getState().previewGps();
     await flushPromises();
     services.appState.setForeground(false);

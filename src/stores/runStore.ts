@@ -6,6 +6,7 @@ import { startRun } from '../domain/run/runMachine';
 import { recordRunEvent, restoreRunRecording, type RunRecording } from '../domain/run/runRecording';
 import type { RunWorkout, SessionRequest } from '../domain/workout';
 import { startInterval, type CancelTimer } from '../services/clock';
+import { hasLiveSession } from './recordingStore';
 import { createGpsMonitor, type GpsStatus } from './run/gpsMonitor';
 import { createLiveRun, type LiveRun, type RunView } from './run/liveRun';
 import { createRunClock } from './run/runClock';
@@ -34,7 +35,7 @@ interface RunStoreState extends RunView {
   requestLocationAccess(): Promise<void>;
   /** Reads location access again, and restarts updates that failed. */
   refreshGps(): Promise<void>;
-  /** Starts the countdown. Does nothing while a run is live. */
+  /** Starts the countdown. Does nothing while any session is live. */
   startRun(request: SessionRequest<RunWorkout>): void;
   setPaused(isPaused: boolean): void;
   stopRun(): Promise<void>;
@@ -54,7 +55,7 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
     const runClock = createRunClock(services);
     const gps = createGpsMonitor(dependencies, runClock, (fix) => {
       liveRun?.addFix(fix);
-      update();
+      updateView();
     });
     let liveRun: LiveRun | null = null;
     let previewCount = 0;
@@ -62,20 +63,20 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
     let cancelServicesPoll: CancelTimer | null = null;
 
     /** Timers, fixes and the audio player all call this: each can be the only one that runs. */
-    function update(): void {
-      set({ ...liveRun?.update(), gpsStatus: gps.getStatus() });
+    function updateView(): void {
+      set({ ...liveRun?.updateView(), gpsStatus: gps.getStatus() });
     }
 
     async function refreshGps(): Promise<void> {
       const isEnabled = liveRun !== null || (previewCount > 0 && appState.isForeground());
       if (isEnabled) {
-        stopTicks ??= startInterval(clock, update, TICK_INTERVAL_MS);
+        stopTicks ??= startInterval(clock, updateView, TICK_INTERVAL_MS);
       } else {
         stopTicks?.();
         stopTicks = null;
       }
       await gps.setEnabled(isEnabled);
-      update();
+      updateView();
       cancelServicesPoll?.();
       // Android's Quick Settings turn Location on while the app stays in the foreground.
       if (gps.getStatus() === 'servicesOff' && appState.isForeground()) {
@@ -84,8 +85,8 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
     }
 
     function beginRun(runRecording: RunRecording): void {
-      liveRun = createLiveRun(dependencies, runClock, runRecording, update);
-      update();
+      liveRun = createLiveRun(dependencies, runClock, runRecording, updateView);
+      updateView();
       recording.getState().beginSession('run');
       void refreshGps();
     }
@@ -126,7 +127,7 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
       },
 
       startRun({ workout, haptic, practiceId }) {
-        if (liveRun) return;
+        if (hasLiveSession(recording)) return;
         const countdownMs = COUNTDOWN_S * 1000;
         const identity = {
           id: services.createId(),
@@ -140,14 +141,14 @@ export function createRunStore(dependencies: StoreDependencies): RunStore {
 
       setPaused(isPaused) {
         liveRun?.setPaused(isPaused);
-        update();
+        updateView();
       },
 
       stopRun: () => endRun((run) => run.save()),
       cancelRun: () => endRun((run) => run.discard()),
 
       async recoverSession(checkpoint) {
-        if (liveRun) return;
+        if (hasLiveSession(recording)) return;
         const timeMs = runClock.getTimeMs();
         const restored = restoreRunRecording(checkpoint, timeMs);
         beginRun(recordRunEvent(restored, { type: 'resume', timeMs }));

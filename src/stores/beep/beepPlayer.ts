@@ -31,6 +31,8 @@ export interface LiveBeep extends SignalSource {
 export interface BeepPlayer {
   /** Marks the session as live and plays it. */
   start(): void;
+  /** Frees the audio of a player that will not be started. */
+  release(): void;
   pause(): void;
   resume(): void;
   stop(): void;
@@ -136,7 +138,7 @@ export async function loadBeepPlayer(
     );
   }
 
-  function dispatch(event: BeepEvent): void {
+  function dispatchEvent(event: BeepEvent): void {
     if (!isLive) return;
     const previousState = state;
     state = reduceBeepState(state, event);
@@ -163,19 +165,19 @@ export async function loadBeepPlayer(
     if (!isLive) return;
     const status = playback.getStatus();
     if (isRunning(state)) {
-      dispatch({ type: 'playerStatus', ...status, timeMs: clock.getMonotonicTimeMs() });
+      dispatchEvent({ type: 'playerStatus', ...status, timeMs: clock.getMonotonicTimeMs() });
     } else if (status.isPlaying) {
       // The system resumes playback after a call, while the runner is not at a line.
       playback.pause();
     }
   }
 
-  function resume(): void {
+  function resumePlayback(): void {
     if (!isLive || !canPlay(state)) return;
-    dispatch({ type: 'play', timeMs: clock.getMonotonicTimeMs() });
+    dispatchEvent({ type: 'play', timeMs: clock.getMonotonicTimeMs() });
     playback.play(state.positionS).catch((error: unknown) => {
       reportError(`Playback of session ${setup.id} failed`, error);
-      dispatch({ type: 'playerError' });
+      dispatchEvent({ type: 'playerError' });
     });
   }
 
@@ -184,14 +186,15 @@ export async function loadBeepPlayer(
       isLive = true;
       // Replaces the checkpoint of a resumed test, so that it can no longer be saved as a test.
       writeCheckpoint();
-      resume();
+      resumePlayback();
       recording.beginSession(setup.kind);
     },
+    release: playback.release,
     pause() {
       readPlayer();
-      dispatch({ type: 'pause' });
+      dispatchEvent({ type: 'pause' });
     },
-    resume,
+    resume: resumePlayback,
     stop() {
       // This reading can still reveal an interruption, which then ends the test instead.
       readPlayer();

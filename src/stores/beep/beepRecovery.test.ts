@@ -2,14 +2,16 @@ import * as fc from 'fast-check';
 
 import {
   HELD_WORKOUT,
-  listSavedSessions,
-  playFor,
-  relaunch,
+  playSeconds,
   RISING_WORKOUT,
   startBeeps,
   stopAndListSessions,
-  type BeepHarness,
 } from '../../../dev/testing/beepSessions';
+import {
+  listSavedSessions,
+  restartProcess,
+  type StoreHarness,
+} from '../../../dev/testing/storeHarness';
 import { flushPromises } from '../../../dev/testing/testServices';
 import { countShuttlesTo, createRhythmSchedule, getBeepPosition } from '../../domain/beep/schedule';
 import type { Checkpoint } from '../../domain/checkpoint';
@@ -17,19 +19,19 @@ import { getReachedScore, type Session } from '../../domain/session';
 import type { RhythmWorkout } from '../../domain/workout';
 import { getProtocol } from '../../library/library';
 
-function findOfferedCheckpoint({ stores }: BeepHarness): Checkpoint | null {
+function findOfferedCheckpoint({ stores }: StoreHarness): Checkpoint | null {
   const { phase } = stores.recording.getState();
   return phase.status === 'interrupted' ? phase.checkpoint : null;
 }
 
-async function resumeOffered(harness: BeepHarness): Promise<void> {
+async function resumeOffered(harness: StoreHarness): Promise<void> {
   await harness.stores.beep.getState().recoverSession(findOfferedCheckpoint(harness));
   await flushPromises();
 }
 
-async function interruptTestAt(positionS: number): Promise<BeepHarness> {
+async function interruptTestAt(positionS: number): Promise<StoreHarness> {
   const harness = await startBeeps();
-  await playFor(harness, positionS);
+  await playSeconds(harness, positionS);
   harness.services.audio.getPlayback().interrupt();
   await flushPromises();
   return harness;
@@ -54,17 +56,17 @@ describe('when the audio of a test stops', () => {
 
   it('a stall with no status event is noticed within 1.2 s', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 100);
+    await playSeconds(harness, 100);
 
     harness.services.audio.getPlayback().stall();
-    await playFor(harness, 1.2);
+    await playSeconds(harness, 1.2);
 
     expect(findOfferedCheckpoint(harness)).not.toBeNull();
   });
 
   it('time in which JavaScript was suspended adds no shuttle', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 100);
+    await playSeconds(harness, 100);
 
     harness.services.audio.getPlayback().stall();
     harness.services.clock.suspend(60_000);
@@ -76,7 +78,7 @@ describe('when the audio of a test stops', () => {
     const harness = await interruptTestAt(4);
 
     harness.stores.beep.getState().resumeSession();
-    await playFor(harness, 5 + 10);
+    await playSeconds(harness, 5 + 10);
 
     expect(await stopAndListSessions(harness)).toMatchObject([
       { kind: 'formalTest', reachedLevel: 1, reachedShuttle: 1 },
@@ -89,7 +91,7 @@ describe('a resumed test', () => {
     const harness = await interruptTestAt(100);
     const { id } = findOfferedCheckpoint(harness).session;
     await resumeOffered(harness);
-    await playFor(harness, 3 + 8.5);
+    await playSeconds(harness, 3 + 8.5);
 
     expect(await stopAndListSessions(harness)).toMatchObject([
       { id, kind: 'beepRhythm', playedShuttleCount: 12 },
@@ -100,7 +102,7 @@ describe('a resumed test', () => {
     const harness = await interruptTestAt(100);
     await resumeOffered(harness);
 
-    expect(findOfferedCheckpoint(await relaunch(harness)).session.kind).toBe('beepRhythm');
+    expect(findOfferedCheckpoint(await restartProcess(harness)).session.kind).toBe('beepRhythm');
   });
 
   it('can still be saved as a test when its audio fails to load', async () => {
@@ -118,18 +120,18 @@ describe('practice', () => {
     const harness = await startBeeps(HELD_WORKOUT);
     const playback = harness.services.audio.getPlayback();
     playback.interrupt();
-    await playFor(harness, 30);
+    await playSeconds(harness, 30);
 
     playback.recover();
-    await playFor(harness, 1);
+    await playSeconds(harness, 1);
 
     expect(playback.getStatus().isPlaying).toBe(false);
   });
 
   it('resumes in the same repeat after a kill', async () => {
     const killed = await startBeeps(HELD_WORKOUT);
-    await playFor(killed, 110);
-    const harness = await relaunch(killed);
+    await playSeconds(killed, 110);
+    const harness = await restartProcess(killed);
 
     await resumeOffered(harness);
 
@@ -146,10 +148,10 @@ describe('practice', () => {
 
 it('offers the same checkpoint after a second kill at the prompt', async () => {
   const killed = await startBeeps();
-  await playFor(killed, 100);
-  const first = await relaunch(killed);
+  await playSeconds(killed, 100);
+  const first = await restartProcess(killed);
 
-  expect(findOfferedCheckpoint(await relaunch(first))).toEqual(findOfferedCheckpoint(first));
+  expect(findOfferedCheckpoint(await restartProcess(first))).toEqual(findOfferedCheckpoint(first));
 });
 
 it('writes checkpoints from status events alone, while timers are stopped', async () => {
@@ -163,7 +165,7 @@ it('writes checkpoints from status events alone, while timers are stopped', asyn
   }
   await flushPromises();
 
-  expect(findOfferedCheckpoint(await relaunch(harness)).session).toMatchObject({
+  expect(findOfferedCheckpoint(await restartProcess(harness)).session).toMatchObject({
     reachedShuttle: 3,
   });
 });
@@ -180,19 +182,19 @@ describe('after a kill at any point, also during the save', () => {
   /** Plays, kills and relaunches, accepts Save partial if offered, and returns the history. */
   async function killAndSave({ workout, killAtS, saveStepCount }): Promise<Session[]> {
     const killed = await startBeeps(workout);
-    await playFor(killed, killAtS - 0.5);
+    await playSeconds(killed, killAtS - 0.5);
     // The last half second leaves any checkpoint that it starts unwritten.
     killed.services.clock.advance(500);
     if (saveStepCount !== null) killed.stores.beep.getState().stopSession();
     for (let step = 0; step < (saveStepCount ?? 0); step++) await Promise.resolve();
 
-    const harness = await relaunch(killed);
+    const harness = await restartProcess(killed);
     const checkpoint = findOfferedCheckpoint(harness);
     if (checkpoint) {
       expect(await listSavedSessions(harness)).toEqual([]);
       await harness.stores.recording.getState().saveSession(checkpoint);
     }
-    const relaunched = await relaunch(harness);
+    const relaunched = await restartProcess(harness);
     expect(findOfferedCheckpoint(relaunched)).toBeNull();
     return listSavedSessions(relaunched);
   }

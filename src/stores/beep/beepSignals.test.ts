@@ -1,16 +1,16 @@
 import { createManualClock, DEFAULT_START_TIME_MS } from '../../../dev/fakes/manualClock';
 import {
   HELD_WORKOUT,
-  playFor,
+  playSeconds,
   RISING_WORKOUT,
   startBeeps,
-  type BeepHarness,
 } from '../../../dev/testing/beepSessions';
+import { type StoreHarness } from '../../../dev/testing/storeHarness';
 
 const COUNTDOWN_MS = 5000;
 
 /** Returns the session time of every haptic from the start signal on. */
-function listHapticTimesS({ services: { haptics } }: BeepHarness): number[] {
+function listHapticTimesS({ services: { haptics } }: StoreHarness): number[] {
   return [...haptics.pulses.map(({ timeMs }) => timeMs), ...haptics.signalTimesMs]
     .map((timeMs) => (timeMs - COUNTDOWN_MS) / 1000)
     .filter((timeS) => timeS >= 0)
@@ -25,9 +25,9 @@ describe('timing', () => {
       harness.services.appState.setForeground(false);
       harness.services.clock.suspend(4300);
       harness.services.appState.setForeground(true);
-      await playFor(harness, 2.7);
+      await playSeconds(harness, 2.7);
     }
-    await playFor(harness, 5);
+    await playSeconds(harness, 5);
 
     expect(listHapticTimesS(harness).at(-1)).toBeCloseTo(60, 1);
   });
@@ -36,7 +36,7 @@ describe('timing', () => {
     const clock = createManualClock(DEFAULT_START_TIME_MS, () => 10);
     const harness = await startBeeps(undefined, { clock });
 
-    await playFor(harness, 1322);
+    await playSeconds(harness, 1322);
 
     const [, ...beepTimesS] = listHapticTimesS(harness);
     expect(beepTimesS).toHaveLength(247);
@@ -45,7 +45,7 @@ describe('timing', () => {
 
   it('is at the right shuttle after JavaScript was suspended', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 100);
+    await playSeconds(harness, 100);
 
     harness.services.clock.suspend(60_000);
 
@@ -59,7 +59,7 @@ describe('timing', () => {
     const harness = await startBeeps();
 
     harness.services.clock.shiftWallTime(3_600_000);
-    await playFor(harness, 10);
+    await playSeconds(harness, 10);
 
     expect(harness.stores.beep.getState().live.state).toMatchObject({
       status: 'playing',
@@ -72,17 +72,17 @@ describe('haptics', () => {
   it('fall on each beep', async () => {
     const harness = await startBeeps();
 
-    await playFor(harness, 28);
+    await playSeconds(harness, 28);
 
     expect(listHapticTimesS(harness)).toEqual([0, 9, 18, 27].map((s) => expect.closeTo(s, 1)));
   });
 
   it('that were missed while JavaScript was suspended are skipped', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 100);
+    await playSeconds(harness, 100);
 
     harness.services.clock.suspend(60_000);
-    await playFor(harness, 4);
+    await playSeconds(harness, 4);
 
     expect(listHapticTimesS(harness).filter((timeS) => timeS > 100)).toEqual([]);
   });
@@ -90,17 +90,17 @@ describe('haptics', () => {
   it('use the strength from Settings', async () => {
     const harness = await startBeeps(undefined, { settings: { hapticStrength: 'light' } });
 
-    await playFor(harness, 10);
+    await playSeconds(harness, 10);
 
     expect(harness.services.haptics.pulses.at(-1).strength).toBe('light');
   });
 
   it('stop when switched off', async () => {
     const harness = await startBeeps();
-    await playFor(harness, 1);
+    await playSeconds(harness, 1);
 
     harness.stores.beep.getState().setOutputs({ hasHaptics: false });
-    await playFor(harness, 30);
+    await playSeconds(harness, 30);
 
     expect(listHapticTimesS(harness)).toHaveLength(1);
   });
@@ -108,7 +108,7 @@ describe('haptics', () => {
   it('signal the goal just after its beep', async () => {
     const harness = await startBeeps(undefined, { goal: 'gb-scottish-fire' });
 
-    await playFor(harness, 493);
+    await playSeconds(harness, 493);
 
     expect(listHapticTimesS(harness).slice(-2)).toEqual([
       expect.closeTo(490.21, 1),
@@ -121,7 +121,7 @@ describe('speech', () => {
   it('says each level once', async () => {
     const harness = await startBeeps();
 
-    await playFor(harness, 130);
+    await playSeconds(harness, 130);
 
     expect(harness.services.speech.spokenTexts).toEqual(['Level 1', 'Level 2', 'Level 3']);
   });
@@ -129,7 +129,7 @@ describe('speech', () => {
   it('waits until the level beep has ended', async () => {
     const harness = await startBeeps();
 
-    await playFor(harness, 63.7);
+    await playSeconds(harness, 63.7);
 
     expect(harness.services.speech.spokenTexts).not.toContain('Level 2');
   });
@@ -137,7 +137,7 @@ describe('speech', () => {
   it('adds the score for an organizer that does not count in levels', async () => {
     const harness = await startBeeps({ ...RISING_WORKOUT, notation: 'stages' });
 
-    await playFor(harness, 130);
+    await playSeconds(harness, 130);
 
     expect(harness.services.speech.spokenTexts.at(-1)).toBe('Level 3, after 2 stages');
   });
@@ -145,7 +145,7 @@ describe('speech', () => {
   it('follows the language setting', async () => {
     const harness = await startBeeps(undefined, { settings: { language: 'es' } });
 
-    await playFor(harness, 2);
+    await playSeconds(harness, 2);
 
     expect(harness.services.speech.spokenTexts).toEqual(['Nivel 1']);
   });
@@ -156,7 +156,7 @@ describe('speech', () => {
   ])('announces the goal in %s', async (_, workout, expectedText) => {
     const harness = await startBeeps(workout, { goal: 'gb-scottish-fire' });
 
-    await playFor(harness, 493);
+    await playSeconds(harness, 493);
 
     expect(harness.services.speech.spokenTexts.at(-1)).toBe(expectedText);
   });
@@ -164,7 +164,7 @@ describe('speech', () => {
   it('announces the phases of a saved practice, with no recovery after the last', async () => {
     const harness = await startBeeps({ ...HELD_WORKOUT, repeats: 2 });
 
-    await playFor(harness, 160);
+    await playSeconds(harness, 160);
 
     expect(harness.services.speech.spokenTexts).toEqual([
       'Repeat 1 of 2',
@@ -176,7 +176,7 @@ describe('speech', () => {
   it('is silent when spoken levels are off', async () => {
     const harness = await startBeeps(undefined, { settings: { spokenLevelsEnabled: false } });
 
-    await playFor(harness, 70);
+    await playSeconds(harness, 70);
 
     expect(harness.services.speech.spokenTexts).toEqual([]);
   });

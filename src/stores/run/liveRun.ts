@@ -34,7 +34,7 @@ export interface RunView {
 /** One run, connected to its sounds and checkpoints. After `save` or `discard`, drop it. */
 export interface LiveRun {
   /** Brings sounds, signals and checkpoints up to the current time. */
-  update(): RunView;
+  updateView(): RunView;
   addFix(fix: Fix): void;
   setPaused(isPaused: boolean): void;
   writeCheckpoint(): void;
@@ -71,12 +71,12 @@ export function createLiveRun(
     services.haptics.playSignal().catch((error) => reportError('Phase signal failed', error));
   }
 
-  function update(): RunView {
+  function updateView(): RunView {
     const { state, haptic } = recording;
     const timeMs = runClock.getTimeMs();
     const activeS = getActiveS(state, timeMs);
     const countdownS = Math.max(0, state.changedAtMs - timeMs) / 1000;
-    sounds.follow(activeS - countdownS, state.isPaused);
+    sounds.followRun(activeS - countdownS, state.isPaused);
     signalPhaseChange(activeS);
     const unsavedMs = (activeS - checkpointS) * 1000;
     if (unsavedMs >= CHECKPOINT_INTERVAL_MS - MAX_HEARTBEAT_INTERVAL_MS) writeCheckpoint();
@@ -94,7 +94,7 @@ export function createLiveRun(
   }
 
   return {
-    update,
+    updateView,
     writeCheckpoint,
     addFix(fix) {
       recording = recordRunEvent(recording, { type: 'fix', fix });

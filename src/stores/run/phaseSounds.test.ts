@@ -1,10 +1,5 @@
-import {
-  advanceSeconds,
-  createRunHarness,
-  startWorkout,
-  stopAndReadRun,
-  type RunHarness,
-} from '../../../dev/testing/runHarness';
+import { advanceSeconds, startWorkout, stopAndReadRun } from '../../../dev/testing/runHarness';
+import { createStoreHarness, type StoreHarness } from '../../../dev/testing/storeHarness';
 import type { RunWorkout } from '../../domain/workout';
 
 const INTERVALS: RunWorkout = {
@@ -15,11 +10,11 @@ const INTERVALS: RunWorkout = {
   repeats: 2,
 };
 
-async function startIntervals(): Promise<RunHarness> {
-  return startWorkout(await createRunHarness({ location: 'denied' }), INTERVALS);
+async function startIntervals(): Promise<StoreHarness> {
+  return startWorkout(await createStoreHarness({ location: 'denied' }), INTERVALS);
 }
 
-function getPlayerPositionS({ services }: RunHarness): number {
+function getPlayerPositionS({ services }: StoreHarness): number {
   return services.audio.getPlayback().getStatus().positionS;
 }
 
@@ -33,7 +28,7 @@ it('loops one repeat, mixed with other audio, also without GPS', async () => {
 });
 
 it('signals the end of a steady workout, and keeps recording', async () => {
-  const harness = await createRunHarness();
+  const harness = await createStoreHarness();
   await startWorkout(harness, { mode: 'steady', targetSpeedKmh: 12, workS: 20 });
   await advanceSeconds(harness, 30);
   expect(harness.services.audio.getPlayback().track.cues).toContainEqual({
@@ -76,7 +71,7 @@ it.each(['interrupt', 'stall'] as const)(
 );
 
 it('is silent when beeps are turned off', async () => {
-  const harness = await createRunHarness();
+  const harness = await createStoreHarness();
   await harness.stores.settings.getState().updateSettings({ beepsEnabled: false });
   await startWorkout(harness, INTERVALS);
   expect(harness.services.audio.getPlayback().volume).toBe(0);
@@ -90,7 +85,7 @@ it('releases audio when the run stops', async () => {
 
 it('reports a track that failed to load, and keeps recording', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  const harness = await createRunHarness();
+  const harness = await createStoreHarness();
   harness.services.audio.isFailing = true;
   await startWorkout(harness, INTERVALS);
   await advanceSeconds(harness, 10);

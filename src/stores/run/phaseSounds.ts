@@ -19,7 +19,7 @@ const LOOP_END_LEAD_S = 0.25;
 
 export interface PhaseSounds {
   /** Makes the player follow the run. `positionS` is active time, negative in the countdown. */
-  follow(positionS: number, isPaused: boolean): void;
+  followRun(positionS: number, isPaused: boolean): void;
   /** True after the track failed to load or to play, until it plays again. */
   hasFailed(): boolean;
   release(): void;
@@ -46,7 +46,7 @@ export function loadPhaseSounds(
   let playback: Playback | null = null;
   let isReleased = false;
   let hasFailed = false;
-  /** The position of the latest `play`, or null while the run has the player paused. */
+  /** The position of the latest `startPlayer`, or null while the run has the player paused. */
   let playedAtS: number | null = null;
 
   function handleError(error: unknown): void {
@@ -60,7 +60,7 @@ export function loadPhaseSounds(
     playback = null;
   }
 
-  function play(player: Playback, positionS: number): void {
+  function startPlayer(player: Playback, positionS: number): void {
     playedAtS = positionS;
     player.play(positionS).then(() => (hasFailed = false), handleError);
   }
@@ -72,7 +72,7 @@ export function loadPhaseSounds(
     return !status.isPlaying || Math.abs(status.positionS - positionS) > MAX_DRIFT_S;
   }
 
-  function follow(positionS: number, isPaused: boolean): void {
+  function followRun(positionS: number, isPaused: boolean): void {
     if (!playback) return;
     if (positionS >= plannedS + MAX_SOUND_DURATION_S) {
       release();
@@ -83,7 +83,7 @@ export function loadPhaseSounds(
       playback.finish().catch(handleError);
       playback = null;
     } else if (isOutOfSync(playback, positionS)) {
-      play(playback, positionS);
+      startPlayer(playback, positionS);
     }
   }
 
@@ -100,5 +100,5 @@ export function loadPhaseSounds(
       else onStatus();
     }, handleError);
 
-  return { follow, hasFailed: () => hasFailed, release };
+  return { followRun, hasFailed: () => hasFailed, release };
 }

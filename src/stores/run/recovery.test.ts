@@ -2,14 +2,16 @@ import * as fc from 'fast-check';
 
 import {
   advanceSeconds,
-  createRunHarness,
   findOfferedCheckpoint,
   listSavedRuns,
-  restartProcess,
   startWorkout,
   stopAndReadRun,
-  type RunHarness,
 } from '../../../dev/testing/runHarness';
+import {
+  createStoreHarness,
+  restartProcess,
+  type StoreHarness,
+} from '../../../dev/testing/storeHarness';
 import { advanceClock, flushPromises } from '../../../dev/testing/testServices';
 import type { RunWorkout } from '../../domain/workout';
 
@@ -21,15 +23,15 @@ const INTERVALS: RunWorkout = {
   repeats: 3,
 };
 
-async function killAfter(durationS: number, workout?: RunWorkout): Promise<RunHarness> {
-  const harness = await createRunHarness();
+async function killAfter(durationS: number, workout?: RunWorkout): Promise<StoreHarness> {
+  const harness = await createStoreHarness();
   harness.services.location.setSpeedKmh(10.8);
   await startWorkout(harness, workout);
   await advanceSeconds(harness, durationS);
   return restartProcess(harness, 3_600_000);
 }
 
-async function resumeRun(harness: RunHarness): Promise<void> {
+async function resumeRun(harness: StoreHarness): Promise<void> {
   await harness.stores.run.getState().recoverSession(findOfferedCheckpoint(harness));
   await flushPromises();
 }
@@ -101,7 +103,7 @@ it('loses at most 5 s at each kill, wherever it happens', async () => {
 it('has the run exactly once, saved or offered, after a kill at any step of the save', async () => {
   const outcomes = new Set<string>();
   const property = fc.asyncProperty(fc.integer({ min: 0, max: 120 }), async (microtaskCount) => {
-    const killed = await startWorkout(await createRunHarness());
+    const killed = await startWorkout(await createStoreHarness());
     await advanceSeconds(killed, 11);
     void killed.stores.run.getState().stopRun();
     for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
