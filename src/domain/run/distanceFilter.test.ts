@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { generateTrack, MOVING_SCENARIOS } from '../../../benchmarks/tracks/syntheticTrack';
 import { measureDistanceM } from '../../../benchmarks/tracks/trackFile';
 import { createStraightTrack, removeFixes, shiftFixNorth } from '../../../dev/fakes/straightTrack';
-import type { Fix } from './fix';
+import { METRES_PER_DEGREE, type Fix } from './fix';
 
 const STEADY_TRACK = createStraightTrack([600, 3]);
 
@@ -40,6 +40,39 @@ describe('distance filter', () => {
       1800,
       0,
     );
+  });
+
+  it('ignores a short jump that is too sudden for a runner', () => {
+    expect(measureDistanceM(shiftFixes(STEADY_TRACK, 100, 101, 8))).toBeCloseTo(1800, 0);
+  });
+
+  it('counts a sprint from a standstill without reported speed', () => {
+    const fixes = setSpeed(createStraightTrack([60, 0], [20, 6.1]), null);
+    expect(measureDistanceM(fixes)).toBeCloseTo(122, 0);
+  });
+
+  it('does not count a position that overshoots after a signal gap', () => {
+    const fixes = removeFixes(shiftFixes(STEADY_TRACK, 112, 113, 40), 100, 112);
+    expect(measureDistanceM(fixes)).toBeCloseTo(1800, 0);
+  });
+
+  it.each([
+    [4, null],
+    [20, 3],
+  ])('loses nothing to a position that is stale for %i s, with speed %s', (staleS, speedMps) => {
+    const { latitude, longitude } = STEADY_TRACK[100] ?? STEADY_TRACK[0];
+    const fixes = STEADY_TRACK.map((fix, index) =>
+      index > 100 && index <= 100 + staleS ? { ...fix, latitude, longitude } : fix,
+    );
+    expect(measureDistanceM(setSpeed(fixes, speedMps))).toBeCloseTo(1800, 0);
+  });
+
+  it('measures a track across the antimeridian', () => {
+    const fixes = STEADY_TRACK.map((fix, index) => {
+      const longitude = 179.99 + (3 * index) / METRES_PER_DEGREE;
+      return { ...fix, latitude: 0, longitude: longitude > 180 ? longitude - 360 : longitude };
+    });
+    expect(measureDistanceM(fixes)).toBeCloseTo(1800, 0);
   });
 
   it('ignores fixes with an accuracy worse than 50 m', () => {
@@ -81,6 +114,19 @@ describe('distance filter', () => {
   it('treats a speed stuck at 0 as unknown', () => {
     const { fixes } = generateTrack('cityBlocks', 'suburban', 1);
     expect(measureDistanceM(setSpeed(fixes, 0))).toBe(measureDistanceM(setSpeed(fixes, null)));
+  });
+
+  it('treats a reported speed that no runner reaches as unknown', () => {
+    const { fixes } = generateTrack('oval', 'suburban', 1);
+    const faultyFixes = fixes.map((fix, index) =>
+      index >= 100 && index < 110 ? { ...fix, speedMps: index / 6 } : fix,
+    );
+    expect(getErrorRatio(faultyFixes, measureDistanceM(fixes))).toBeLessThan(0.005);
+  });
+
+  it.each([0.5, 6])('does not trust a speed stuck at %d m/s', (speedMps) => {
+    const { fixes, referenceDistanceM } = generateTrack('cityBlocks', 'suburban', 1);
+    expect(getErrorRatio(setSpeed(fixes, speedMps), referenceDistanceM)).toBeLessThan(0.025);
   });
 
   it.each(MOVING_SCENARIOS)('measures a noisy %s track within 2.5%%', (scenarioName) => {

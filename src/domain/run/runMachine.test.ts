@@ -230,6 +230,10 @@ describe('GPS quality', () => {
     expect(recordRun(fixes).gpsQuality).toBe('good');
   });
 
+  it('stays good while a standing phone repeats its position', () => {
+    expect(recordRun(createStraightTrack([100, 3], [100, 0])).gpsQuality).toBe('good');
+  });
+
   it('is poor when over 10% of the time has no fix', () => {
     expect(recordRun(removeFixes(fixes, 400, 470)).gpsQuality).toBe('poor');
   });
