@@ -1,11 +1,11 @@
 // Writes the licences of the fonts, the production dependencies and every other package in the
 // phone bundles. Usage: npm run generate:licences
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { dependencies } from '../package.json';
+import { runExpoCommand } from './native/expoCli';
 
 const OUTPUT_PATH = 'src/screens/settings/licences.json';
 const COPYRIGHT_LINE = /^\W*copyright\s*(\(c\)|©|\d{4}).*$/gim;
@@ -24,11 +24,7 @@ function listBundledDirectories(): string[] {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'turnline-licences-'));
   try {
     const exportArguments = ['-p', 'ios', '-p', 'android', '--source-maps', '--no-bytecode'];
-    execFileSync('npx', ['expo', 'export', ...exportArguments, '--output-dir', outputDirectory], {
-      stdio: 'inherit',
-      // The app config requires an address; this bundle is discarded.
-      env: { ...process.env, EXPO_PUBLIC_SUPPORT_EMAIL: 'support@turnline.example' },
-    });
+    runExpoCommand('.', 'expo', ['export', ...exportArguments, '--output-dir', outputDirectory]);
     return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
       .filter((path) => path.endsWith('.map'))
       .flatMap((path): string[] => {
