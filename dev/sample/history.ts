@@ -1,4 +1,5 @@
 import { calculateBenchmark } from '../../src/domain/benchmark';
+import { DAY_MS, HOUR_MS } from '../../src/domain/calendar';
 import type { Goal } from '../../src/domain/goal';
 import { getTarget } from '../../src/domain/profile';
 import { getStage } from '../../src/domain/protocol';
@@ -7,7 +8,6 @@ import type { Session, SessionRecord } from '../../src/domain/session';
 import { getProtocol } from '../../src/library/library';
 import { buildRhythm, buildRun, buildTest, buildTrack } from './records';
 
-const DAY_MS = 86_400_000;
 const MAX_SPAN_MS = 20 * 365 * DAY_MS;
 const SESSION_CYCLE = ['formalTest', 'run', 'beepRhythm', 'run', 'run'] as const;
 
@@ -45,7 +45,7 @@ function buildSession(goal: Goal, ageIndex: number, progress: number, startedAt:
 export function buildHistory(goal: Goal, sessionCount: number, nowMs: number): SessionRecord[] {
   const intervalMs = Math.round(Math.min(2.4 * DAY_MS, MAX_SPAN_MS / sessionCount));
   return Array.from({ length: sessionCount }, (_, ageIndex) => {
-    const startedAt = nowMs - 3_600_000 - ageIndex * intervalMs;
+    const startedAt = nowMs - HOUR_MS - ageIndex * intervalMs;
     const session = buildSession(goal, ageIndex, 1 - ageIndex / sessionCount, startedAt);
     return { session, track: session.kind === 'run' ? buildTrack(session) : [] };
   });

@@ -1,13 +1,10 @@
-import { addDays, getCalendarDate } from '../../src/domain/calendar';
+import { addDays, DAY_MS, getCalendarDate, HOUR_MS } from '../../src/domain/calendar';
 import type { Goal } from '../../src/domain/goal';
 import type { RunSession, Session, TestSession } from '../../src/domain/session';
 import { DEFAULT_START_TIME_MS } from '../fakes/manualClock';
 import { buildGoal, buildRhythm, buildRun, buildTest } from './records';
 
 // A `day` is an offset from the manual clock's start date, 13 January 2027.
-
-const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
 
 export function getDate(day: number): string {
   return addDays(getCalendarDate(DEFAULT_START_TIME_MS), day);

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/calendar';
 import type { UserRecords } from '../../src/domain/userRecords';
 import { DEFAULT_START_TIME_MS } from '../fakes/manualClock';
 import {
@@ -10,8 +11,6 @@ import {
   buildTrack,
   createSequentialId,
 } from './records';
-
-const DAY_MS = 86_400_000;
 
 export function buildUserRecords(overrides: Partial<UserRecords> = {}): UserRecords {
   return { goals: [], practices: [], calibrations: [], sessions: [], tombstones: [], ...overrides };

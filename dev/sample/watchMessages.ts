@@ -1,9 +1,9 @@
+import { HOUR_MS } from '../../src/domain/calendar';
 import type { Calibration } from '../../src/domain/calibration';
 import type { Session, Tombstone, TrackPoint } from '../../src/domain/session';
 import { SYNC_FORMAT_VERSION, type WatchMessage } from '../../src/domain/syncMessage';
 import { buildCalibration, buildRun, buildTest, buildTrack } from './records';
 
-const HOUR_MS = 3_600_000;
 const version = SYNC_FORMAT_VERSION;
 
 export function buildSessionMessage(session: Session, track: TrackPoint[] = []): WatchMessage {

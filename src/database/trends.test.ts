@@ -1,13 +1,11 @@
 import { buildRun, buildTest } from '../../dev/sample/records';
 import { openSessionDatabase } from '../../dev/testing/sessionDatabase';
-import { getDayStartMs } from '../domain/calendar';
+import { DAY_MS, getDayStartMs } from '../domain/calendar';
 import { HISTORY_FILTERS } from '../domain/history';
 import { listEstimateCandidates } from './eligibleRuns';
 import { createPageReader } from './sessionPages';
 import type { Query, SqlConnection } from './sqlConnection';
 import { readTrend, readWeeklyDistances } from './trends';
-
-const DAY_MS = 86_400_000;
 
 function listDailyStarts(dayCount: number) {
   return Array.from({ length: dayCount }, (_, day) => ({ startedAt: day * DAY_MS }));

@@ -1,10 +1,9 @@
 import type { CalibrationPoint } from './calibration';
+import { SPEED_TOLERANCE_KMH } from './units';
 
 const QUICK_BASE_SPM = 150;
 const QUICK_SPM_PER_KMH = 3;
 const QUICK_MAX_SPM = 200;
-// Absorbs floating-point error from unit conversions at either end of a calibration.
-const SPEED_TOLERANCE_KMH = 1e-9;
 
 /** Returns the approximate Quick Guide cadence in steps per minute: 150 + 3 × speed, in 150–200. */
 export function cadenceQuick(speedKmh: number): number {

@@ -11,7 +11,8 @@ export const timestampSchema = z
 export const calendarDateSchema = z.iso.date();
 export type CalendarDate = string;
 
-const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Returns the date of `timestampMs` in the device's time zone. */
 export function getCalendarDate(timestampMs: number): CalendarDate {

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { buildGoal } from '../../dev/sample/records';
 import { getProtocol, PROTOCOLS } from '../library/library';
 import { calculateReadinessSpeedKmh } from './benchmark';
+import { DAY_MS } from './calendar';
 import {
   calculateEstimate,
   findLevelForSpeed,
@@ -11,7 +12,6 @@ import {
   type EligibleRun,
 } from './estimate';
 
-const DAY_MS = 86_400_000;
 const NOW_MS = 100 * DAY_MS;
 const protocol = getProtocol('msft-20m-8-0');
 

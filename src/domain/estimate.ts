@@ -1,8 +1,9 @@
 import { convertToShuttleSpeedKmh } from './benchmark';
+import { DAY_MS } from './calendar';
 import type { Goal } from './goal';
 import { findStageForSpeed, type Protocol } from './protocol';
 
-export const ESTIMATE_WINDOW_MS = 28 * 86_400_000;
+export const ESTIMATE_WINDOW_MS = 28 * DAY_MS;
 const MEDIUM_CONFIDENCE_RUN_COUNT = 3;
 
 /** The part of an eligible run that an estimate uses. */

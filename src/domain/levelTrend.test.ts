@@ -1,9 +1,8 @@
 import { buildGoal, buildTest } from '../../dev/sample/records';
 import { getProtocol } from '../library/library';
+import { DAY_MS } from './calendar';
 import type { Goal } from './goal';
 import { createLevelTrend, getScorePosition, type TrendRecords } from './levelTrend';
-
-const DAY_MS = 86_400_000;
 
 function createTrend(records: Partial<TrendRecords>, goal: Goal | null = buildGoal()) {
   const allRecords = { tests: [], runs: [], precedingRuns: [], ...records };

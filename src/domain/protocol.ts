@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { SPEED_TOLERANCE_KMH } from './units';
+
 export const exactnessSchema = z.enum(['EXACT', 'GENERAL']);
 export type Exactness = z.infer<typeof exactnessSchema>;
 
@@ -30,7 +32,7 @@ export function getShuttleDurationS(protocol: Protocol, level: number): number {
 
 /** Returns the fastest stage at or below `speedKmh`, or null when `speedKmh` is below level 1. */
 export function findStageForSpeed(protocol: Protocol, speedKmh: number): Stage | null {
-  // The tolerance absorbs floating-point error from unit conversions at a stage boundary.
-  const toleranceKmh = 1e-9;
-  return protocol.stages.findLast((stage) => stage.speedKmh <= speedKmh + toleranceKmh) ?? null;
+  return (
+    protocol.stages.findLast((stage) => stage.speedKmh <= speedKmh + SPEED_TOLERANCE_KMH) ?? null
+  );
 }

@@ -6,6 +6,9 @@ export type UnitSystem = z.infer<typeof unitSystemSchema>;
 /** Length of the unit that distance, pace and speed are shown in: a kilometre or a mile. */
 export const UNIT_LENGTH_M: Record<UnitSystem, number> = { metric: 1000, imperial: 1609.344 };
 
+/** Absorbs the floating-point error of unit conversions when speeds are compared. */
+export const SPEED_TOLERANCE_KMH = 1e-9;
+
 /** Converts km/h to km/h or mph. */
 export function convertSpeedFromKmh(speedKmh: number, units: UnitSystem): number {
   return speedKmh / (UNIT_LENGTH_M[units] / 1000);

@@ -2,9 +2,8 @@ import * as fc from 'fast-check';
 
 import { createManualClock } from '../../dev/fakes/manualClock';
 import { cadenceQuick } from '../domain/cadence';
+import { HOUR_MS } from '../domain/calendar';
 import { createPulseTimer } from './pulseTimer';
-
-const HOUR_MS = 3_600_000;
 
 function setUpTimer(latenciesMs = [0]) {
   let timerCount = 0;

@@ -117,7 +117,6 @@ it('clears the watch inbox before the tables', async () => {
 
 it('reports a failed step and still runs the others', async () => {
   const app = await openFilledApp();
-  jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(app.services.backupFiles, 'clearCache').mockRejectedValue(new Error('EIO'));
 
   await deleteAllData(app);

@@ -16,7 +16,6 @@ function buildDeletionRecords({ id, device }: Session, deletedAt: number): UserR
   return buildUserRecords({ tombstones: [{ id, device, deletedAt }] });
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 afterEach(() => jest.restoreAllMocks());
 
 describe('export', () => {

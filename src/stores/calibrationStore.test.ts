@@ -6,6 +6,7 @@ import {
   flushPromises,
   type TestOptions,
 } from '../../dev/testing/testServices';
+import { DAY_MS } from '../domain/calendar';
 import { selectStepCounter } from './calibrationStore';
 
 /** The lead-in, the count and the sensor's delay. */
@@ -31,9 +32,6 @@ async function beginCalibration(options: TestOptions = {}) {
   }
   return { services, stores, getState, runStage, measureStages };
 }
-
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-afterEach(() => jest.restoreAllMocks());
 
 describe('counting steps', () => {
   it.each([
@@ -152,7 +150,7 @@ describe('saving', () => {
 
   it('replaces a calibration that is dated in the future', async () => {
     const { services, stores, getState, measureStages } = await beginCalibration();
-    const createdAt = services.clock.getWallTimeMs() + 86_400_000;
+    const createdAt = services.clock.getWallTimeMs() + DAY_MS;
     const previous = buildCalibration({ device: 'watch', createdAt, updatedAt: createdAt });
     await stores.userData.getState().saveCalibration(previous);
     await measureStages();

@@ -12,9 +12,8 @@ import {
 import { findEstimate } from '../database/estimates';
 import { selectSessions } from '../database/sessions';
 import { COUNTDOWN_S } from '../domain/audio/cueTrack';
+import { DAY_MS } from '../domain/calendar';
 import type { Session } from '../domain/session';
-
-const DAY_MS = 86_400_000;
 
 function buildRunAt(ageMs: number, bestSustainedSpeedKmh: number) {
   return buildRun({ startedAt: DEFAULT_START_TIME_MS - ageMs, bestSustainedSpeedKmh });
@@ -40,8 +39,6 @@ async function setUp(sessions: Session[] = [], goal = buildGoal()) {
   await flushPromises();
   return { services, stores, userData, goal, saveSessions, getResult, getRow };
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('recomputation', () => {
   it('follows a saved run', async () => {
@@ -190,8 +187,6 @@ describe('deleting a goal', () => {
 });
 
 describe('failures', () => {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-
   it('still gives the new result when the disk is full', async () => {
     const { services, getResult } = await setUp([buildRunAt(0, 10), buildRunAt(27 * DAY_MS, 14)]);
     services.faults.add('diskFull');

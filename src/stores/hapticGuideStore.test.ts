@@ -24,8 +24,6 @@ async function startGuide(guide: HapticGuide, targetSpeedKmh: number | null) {
   return { services, stores, actions, countPulsesInMinute };
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('the haptic guide', () => {
   it('pulses once per step of the Quick Guide cadence', async () => {
     const { countPulsesInMinute } = await startGuide('quick', 10);
@@ -91,7 +89,6 @@ describe('the haptic guide', () => {
   });
 
   it('turns itself off when the device rejects a pulse', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
     const { services, stores, actions } = await startGuide('quick', null);
     services.haptics.playPulse = () => Promise.reject(new Error('No vibrator'));
     actions.setTargetSpeed(10);

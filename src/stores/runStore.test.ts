@@ -12,6 +12,7 @@ import {
   type StoreHarness,
 } from '../../dev/testing/storeHarness';
 import { flushPromises, type TestOptions } from '../../dev/testing/testServices';
+import { HOUR_MS } from '../domain/calendar';
 import { sessionSchema } from '../domain/session';
 
 const OPEN_REQUEST = { workout: { mode: 'open' }, haptic: 'off', practiceId: null } as const;
@@ -67,7 +68,6 @@ describe('recording', () => {
   });
 
   it('keeps a run whose save failed for a retry', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     const harness = await startOpenRun();
     await advanceSeconds(harness, 30);
     harness.services.faults.add('diskFull');
@@ -88,7 +88,7 @@ describe('time', () => {
     expect((await stopAndReadRun(harness))?.durationS).toBe(600);
   });
 
-  it.each([3_600_000, -3_600_000])('ignores a clock adjustment of %i ms', async (offsetMs) => {
+  it.each([HOUR_MS, -HOUR_MS])('ignores a clock adjustment of %i ms', async (offsetMs) => {
     const harness = await startOpenRun();
     await advanceSeconds(harness, 30);
     harness.services.clock.shiftWallTime(offsetMs);
@@ -136,7 +136,6 @@ describe('GPS', () => {
   });
 
   it('reports updates that the system refused to start', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     const harness = await createStoreHarness();
     jest.spyOn(harness.services.location, 'watchFixes').mockRejectedValueOnce(new Error('Refused'));
     await startWorkout(harness);

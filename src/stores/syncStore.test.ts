@@ -14,7 +14,6 @@ import { getSyncStatus } from '../domain/syncStatus';
 
 const OFFLINE_RUN = JSON.parse(readFileSync('fixtures/sync/offline-run.json', 'utf8'));
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 afterEach(() => jest.restoreAllMocks());
 
 describe('a run that the watch recorded offline', () => {

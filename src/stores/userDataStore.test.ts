@@ -7,6 +7,7 @@ import {
 } from '../../dev/sample/records';
 import { createTestServices, createTestStores } from '../../dev/testing/testServices';
 import { findSessionRecord } from '../database/sessionRecords';
+import { DAY_MS } from '../domain/calendar';
 
 let services;
 let stores;
@@ -59,7 +60,7 @@ it('applies the newest calibration, whichever was stored last', async () => {
 it('applies an edit after the clock was set back', async () => {
   const test = buildTest();
   await saveSession(test);
-  services.clock.shiftWallTime(-86_400_000);
+  services.clock.shiftWallTime(-DAY_MS);
 
   await getUserData().updateSession({ ...test, reachedShuttle: 2 });
 

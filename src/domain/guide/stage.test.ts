@@ -1,17 +1,11 @@
 import * as fc from 'fast-check';
 
-import { COUNTER_MODELS, simulateStepCounter } from '../../../dev/simulateStepCounter';
+import { COUNTER_MODELS, simulateStepCounter } from '../../../dev/fakes/stepCounter';
+import { createSeededRandom } from '../../../dev/testing/seededRandom';
 import { measureCadence } from './stage';
 
-function createRandom(seed: number): () => number {
-  const integers = fc.noBias(fc.integer({ min: 0, max: 999_999 }));
-  const values = fc.sample(integers, { seed, numRuns: 500 });
-  let index = 0;
-  return () => values[index++ % values.length] / 1_000_000;
-}
-
 function simulateSamples(modelName: string, cadenceSpm: number, seed = 1) {
-  return simulateStepCounter(COUNTER_MODELS[modelName], cadenceSpm, createRandom(seed));
+  return simulateStepCounter(COUNTER_MODELS[modelName], cadenceSpm, createSeededRandom(seed, 500));
 }
 
 describe('measureCadence with a queried count', () => {

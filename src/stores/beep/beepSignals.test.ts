@@ -6,6 +6,7 @@ import {
   startBeeps,
 } from '../../../dev/testing/beepSessions';
 import { type StoreHarness } from '../../../dev/testing/storeHarness';
+import { HOUR_MS } from '../../domain/calendar';
 
 const COUNTDOWN_MS = 5000;
 
@@ -58,7 +59,7 @@ describe('timing', () => {
   it('is not moved by a change of the device clock', async () => {
     const harness = await startBeeps();
 
-    harness.services.clock.shiftWallTime(3_600_000);
+    harness.services.clock.shiftWallTime(HOUR_MS);
     await playSeconds(harness, 10);
 
     expect(harness.stores.beep.getState().live.state).toMatchObject({

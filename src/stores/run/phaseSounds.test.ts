@@ -84,7 +84,6 @@ it('releases audio when the run stops', async () => {
 });
 
 it('reports a track that failed to load, and keeps recording', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const harness = await createStoreHarness();
   harness.services.audio.isFailing = true;
   await startWorkout(harness, INTERVALS);

@@ -13,6 +13,7 @@ import {
   type StoreHarness,
 } from '../../../dev/testing/storeHarness';
 import { advanceClock, flushPromises } from '../../../dev/testing/testServices';
+import { HOUR_MS } from '../../domain/calendar';
 import type { RunWorkout } from '../../domain/workout';
 
 const INTERVALS: RunWorkout = {
@@ -28,7 +29,7 @@ async function killAfter(durationS: number, workout?: RunWorkout): Promise<Store
   harness.services.location.setSpeedKmh(10.8);
   await startWorkout(harness, workout);
   await advanceSeconds(harness, durationS);
-  return restartProcess(harness, 3_600_000);
+  return restartProcess(harness, HOUR_MS);
 }
 
 async function resumeRun(harness: StoreHarness): Promise<void> {

@@ -17,9 +17,6 @@ async function createDatabaseBytes() {
   return sqlite.export();
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-afterEach(() => jest.restoreAllMocks());
-
 test('both devices end with exactly the latest revision of each record', async () => {
   const databaseBytes = await createDatabaseBytes();
   const crashedCalls = new Set();

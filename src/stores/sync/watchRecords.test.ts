@@ -12,9 +12,6 @@ function readFixture(name: string) {
 
 const OFFLINE_RUN = readFixture('offline-run');
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-afterEach(() => jest.restoreAllMocks());
-
 async function openPhoneWithGoal() {
   const phone = await openSyncedPhone();
   await phone.stores.userData.getState().saveGoal(buildGoal());

@@ -1,5 +1,5 @@
-import { STAGE_DURATION_MS } from '../src/domain/guide/stage';
-import type { StepSample } from '../src/domain/guide/stepFit';
+import { STAGE_DURATION_MS } from '../../src/domain/guide/stage';
+import type { StepSample } from '../../src/domain/guide/stepFit';
 
 /** How a step counter's events reach JavaScript. */
 interface CounterModel {
