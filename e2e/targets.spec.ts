@@ -37,7 +37,7 @@ test('acceptance 3: a search with no hits leads to a prefilled mail', async ({ p
   await getControl(page, 'Country').fill('España');
   await press(page, 'Shuttle run');
   await getControl(page, 'Source link (optional)').fill('BOPV 12 & annex');
-  await press(page, 'Open in mail');
+  await press(page, 'Open in mail app');
 
   await expect(page.getByTestId('dialog')).toContainText(
     'Organization: Ertzaintza Role: Agente Country: España Test type: Shuttle run Source: BOPV 12 & annex',

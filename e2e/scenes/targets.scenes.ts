@@ -19,14 +19,14 @@ defineScene('targets-no-match', {}, (page) => searchProfiles(page, 'Ertzaintza')
 defineScene('targets-request-errors', {}, async (page) => {
   await searchProfiles(page, 'Ertzaintza');
   await press(page, 'Request this profile');
-  await press(page, 'Open in mail');
+  await press(page, 'Open in mail app');
 });
 
 defineScene('targets-request-copied', { url: { faults: 'noMailApp' } }, async (page) => {
   await searchProfiles(page, 'Ertzaintza');
   await press(page, 'Request this profile');
   await getControl(page, 'Role').fill('Agente');
-  await press(page, 'Open in mail');
+  await press(page, 'Open in mail app');
 });
 
 defineScene('profile-exact', {}, (page) => openProfile(page, 'scottish fire'));

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_SHADOW, radius, spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -11,13 +12,22 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ title, children, style }: CardProps & { title?: string }): ReactElement {
+interface TitledCardProps extends CardProps {
+  title?: string;
+  /** A caption, badge or legend at the end of the title row. */
+  accessory?: ReactNode;
+}
+
+export function Card({ title, accessory, children, style }: TitledCardProps): ReactElement {
   return (
     <View style={[styles.card, { backgroundColor: useColors().card }, style]}>
       {title !== undefined && (
-        <AppText variant="headline" role="heading">
-          {title}
-        </AppText>
+        <Row isSpread>
+          <AppText variant="headline" role="heading">
+            {title}
+          </AppText>
+          {accessory}
+        </Row>
       )}
       {children}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme/useColors';
+import { SegmentedProgressBar } from './SegmentedProgressBar';
 
 const MAX_SPACED_REPEATS = 20;
 
@@ -11,24 +11,19 @@ interface RepeatSegmentsProps {
   playedRepeats: number;
 }
 
-/** One segment per repeat of a Beep Rhythm practice. Decorative: the text beside it has the count. */
+/** One segment per repeat of a Beep Rhythm practice. */
 export function RepeatSegments({ repeats, playedRepeats }: RepeatSegmentsProps): ReactElement {
   const colors = useColors();
+  const segments = Array.from({ length: repeats }, (_, index) => ({
+    filledRatio: playedRepeats - index,
+    height: 12,
+  }));
   return (
-    <View aria-hidden style={[styles.segments, { gap: repeats > MAX_SPACED_REPEATS ? 1 : 4 }]}>
-      {Array.from({ length: repeats }, (_, index) => {
-        const filledRatio = Math.min(1, Math.max(0, playedRepeats - index));
-        return (
-          <View key={index} style={[styles.segment, { backgroundColor: colors.inset }]}>
-            <View style={{ width: `${filledRatio * 100}%`, backgroundColor: colors.rhythm }} />
-          </View>
-        );
-      })}
-    </View>
+    <SegmentedProgressBar
+      segments={segments}
+      gap={repeats > MAX_SPACED_REPEATS ? 1 : 4}
+      fillColor={colors.rhythm}
+      trackColor={colors.inset}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { flexDirection: 'row' },
-  segment: { flex: 1, flexDirection: 'row', height: 12, borderRadius: 4, overflow: 'hidden' },
-});

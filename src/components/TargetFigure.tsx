@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Requirement } from '../domain/goal';
-import { getTarget } from '../domain/profile';
 import type { Score } from '../domain/score';
 import { useFormatter } from '../hooks/useFormatter';
+import type { TargetRequirement } from '../i18n/scoreFormatter';
 import { getProtocol } from '../library/library';
 import { GOAL_CARD_COLORS } from '../theme/colors';
 import { spacing } from '../theme/tokens';
@@ -13,7 +12,7 @@ import { AppText } from './AppText';
 import { LevelProgressBars } from './LevelProgressBars';
 
 interface TargetFigureProps {
-  requirement: Pick<Requirement, 'targetLevel' | 'targetShuttle' | 'rhythmProtocolId' | 'notation'>;
+  requirement: TargetRequirement;
   /** The bars are filled up to this score. */
   filledScore: Score | null;
   isOnGoalCard?: boolean;
@@ -28,7 +27,7 @@ export function TargetFigure({
   const colors = useColors();
   const { notation, rhythmProtocolId, targetLevel } = requirement;
   const protocol = getProtocol(rhythmProtocolId);
-  const score = useFormatter().formatScore(protocol, getTarget(requirement), notation);
+  const score = useFormatter().formatTarget(requirement);
   const color = isOnGoalCard ? GOAL_CARD_COLORS.text : colors.primary;
   return (
     <View style={styles.row}>

@@ -2,17 +2,24 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reportError } from '../services/reportError';
+import { useConfirm } from './useConfirm';
 import { useServices } from './useServices';
 
 interface WriteAction {
   /** Runs `write` unless one is in progress, and tells the user when it fails. */
   runWrite: (write: () => Promise<unknown>) => void;
+  /** Asks `question`, then runs `deleteRecord` as a write if the user confirms. */
+  confirmAndDelete: (
+    question: { title: string; message: string },
+    deleteRecord: () => Promise<unknown>,
+  ) => void;
   isWriting: boolean;
 }
 
 export function useWriteAction(): WriteAction {
   const { t } = useTranslation();
   const { dialog } = useServices();
+  const askConfirmation = useConfirm();
   const [isWriting, setIsWriting] = useState(false);
   // A second tap can arrive before the render that disables the control.
   const isWritingRef = useRef(false);
@@ -36,5 +43,13 @@ export function useWriteAction(): WriteAction {
       });
   }
 
-  return { runWrite, isWriting };
+  return {
+    runWrite,
+    isWriting,
+    confirmAndDelete: (question, deleteRecord) =>
+      runWrite(async () => {
+        if (await askConfirmation({ ...question, confirmLabel: t('common.delete') }))
+          await deleteRecord();
+      }),
+  };
 }

@@ -17,7 +17,7 @@ interface FailureScreenProps {
 /** Replaces the navigator when the stored data cannot be opened or a screen fails to render. */
 export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { send, outcome } = useMailSender();
+  const { sendContent, outcome } = useMailSender();
   const title = t(`common.failure.${failure}.title`);
   const mailContent = {
     subject: t('common.failure.mailSubject', { title }),
@@ -31,7 +31,7 @@ export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactEl
           <Button
             label={t('common.failure.support')}
             variant="secondary"
-            onPress={() => void send(mailContent)}
+            onPress={() => void sendContent(mailContent)}
           />
         </>
       }

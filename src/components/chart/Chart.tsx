@@ -46,7 +46,7 @@ interface ChartProps {
   /** Receives the id of the target that is nearest to a tap. */
   onPressTarget?: (id: string) => void;
   /** Draws the data as SVG elements. */
-  children: (project: Projection) => ReactNode;
+  children: (projectPoint: Projection) => ReactNode;
 }
 
 /** Draws gridlines, axis labels and a reference line around the data, at the available width. */
@@ -70,8 +70,8 @@ export function Chart({
   );
   const scaleX = createScale(xAxis.domain, [left + X_INSET, width - X_INSET]);
   const scaleY = createScale(yAxis.domain, [height - BOTTOM_MARGIN, TOP_MARGIN]);
-  const project: Projection = ({ x, y }) => ({ x: scaleX(x), y: scaleY(y) });
-  const projectedTargets = targets.map((target) => ({ id: target.id, ...project(target) }));
+  const projectPoint: Projection = ({ x, y }) => ({ x: scaleX(x), y: scaleY(y) });
+  const projectedTargets = targets.map((target) => ({ id: target.id, ...projectPoint(target) }));
 
   function findTarget({ nativeEvent }: GestureResponderEvent): ChartTarget | null {
     return findNearestPoint(
@@ -138,7 +138,7 @@ export function Chart({
                 obstacles={projectedTargets}
               />
             )}
-            {children(project)}
+            {children(projectPoint)}
           </Svg>
         </View>
       )}

@@ -13,6 +13,7 @@ interface ChartLabelProps extends Point {
   text: string;
   anchor: TextAnchor;
   color?: ColorRole;
+  size?: number;
   isBold?: boolean;
 }
 
@@ -22,7 +23,7 @@ export function estimateLabelWidth(text: string): number {
 
 /** Text inside a chart. `y` is its baseline. */
 export function ChartLabel(props: ChartLabelProps): ReactElement {
-  const { x, y, text, anchor, color = 'textSecondary', isBold = false } = props;
+  const { x, y, text, anchor, color = 'textSecondary', size = LABEL_SIZE, isBold = false } = props;
   return (
     <SvgText
       x={x}
@@ -30,7 +31,7 @@ export function ChartLabel(props: ChartLabelProps): ReactElement {
       textAnchor={anchor}
       fill={useColors()[color]}
       fontFamily={isBold ? fonts.bold : fonts.medium}
-      fontSize={LABEL_SIZE}
+      fontSize={size}
     >
       {text}
     </SvgText>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Settings } from '../../domain/settings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useWriteAction } from '../../hooks/useWriteAction';
+import { useSettings } from '../../hooks/useSettings';
 import { reportError } from '../../services/reportError';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -23,17 +23,15 @@ const APPEARANCES = {
 /** Plays test pulses and stores whether the user felt them: the platform cannot report that. */
 export function HapticCheck(): ReactElement {
   const { t } = useTranslation();
-  const hapticSupport = useAppStore('settings', (state) => state.settings.hapticSupport);
-  const updateSettings = useAppStore('settings', (state) => state.updateSettings);
+  const { settings, changeSettings } = useSettings();
   const playTestPulses = useAppStore('hapticGuide', (state) => state.playTestPulses);
-  const { runWrite } = useWriteAction();
   const [isAsking, setIsAsking] = useState(false);
-  const checkState = isAsking ? 'asking' : hapticSupport;
+  const checkState = isAsking ? 'asking' : settings.hapticSupport;
   useAnnouncement(isAsking ? t('guide.check.asking.title') : null);
 
   function saveAnswer(answer: Settings['hapticSupport']): void {
     setIsAsking(false);
-    runWrite(() => updateSettings({ hapticSupport: answer }));
+    changeSettings({ hapticSupport: answer });
   }
 
   function startCheck(): void {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { HapticGuide } from '../../domain/workout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useGuideText } from '../../hooks/useGuideText';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -12,7 +13,6 @@ import { RowCard } from '../Card';
 import { ToggleRow } from '../ListRow';
 import { Row } from '../Row';
 import { PocketLock } from './PocketLock';
-import { useGuideText } from './useGuideText';
 
 interface HapticGuideCardProps {
   initialGuide: HapticGuide;

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { getGuideStatus } from '../../domain/guide/guideStatus';
 import { hapticGuideSchema, type HapticGuide } from '../../domain/workout';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useGuideText } from '../../hooks/useGuideText';
 import { joinFacts } from '../../i18n/joinFacts';
 import type { RootNavigation } from '../../navigation/routes';
 import { GroupLabel } from '../Heading';
 import { Footnote, Notice } from '../Notice';
 import { SegmentedControl } from '../SegmentedControl';
 import { HapticCheck } from './HapticCheck';
-import { useGuideText } from './useGuideText';
 
 interface HapticGuidePickerProps {
   value: HapticGuide;

@@ -79,6 +79,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   mail: {
+    open: 'Open in mail app',
     composed: {
       title: 'Handed to your mail app',
       message: 'It goes to {{recipient}} only if you send it from there.',

@@ -51,7 +51,6 @@ export const settings = {
     emptyPreview: 'Your message will appear here.',
     details: 'Turnline {{appVersion}} · Library {{libraryVersion}}',
     privacy: 'No sessions, routes or goals are attached. We see the address that you write from.',
-    submit: 'Open in mail app',
   },
   data: {
     title: 'Your data',

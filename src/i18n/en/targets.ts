@@ -95,7 +95,6 @@ export const targets = {
     source: 'Source link (optional)',
     sourceLine: 'Source',
     sourceHint: 'The page or document that states the requirement.',
-    submit: 'Open in mail',
     subject: 'Turnline profile request: {{organization}}',
     errors: {
       organization: 'Enter the organization.',

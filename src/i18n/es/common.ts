@@ -83,6 +83,7 @@ export const common: Translation<typeof english> = {
     cancel: 'Seguir editando',
   },
   mail: {
+    open: 'Abrir en el correo',
     composed: {
       title: 'Pasado a tu app de correo',
       message: 'Solo saldrá hacia {{recipient}} si lo envías desde allí.',

@@ -55,7 +55,6 @@ export const settings: Translation<typeof english> = {
     details: 'Turnline {{appVersion}} · Biblioteca {{libraryVersion}}',
     privacy:
       'No se adjuntan sesiones, rutas ni objetivos. Vemos la dirección desde la que escribes.',
-    submit: 'Abrir en el correo',
   },
   data: {
     title: 'Tus datos',

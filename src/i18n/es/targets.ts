@@ -105,7 +105,6 @@ export const targets: Translation<typeof english> = {
     source: 'Enlace a la fuente (opcional)',
     sourceLine: 'Fuente',
     sourceHint: 'La página o el documento que fija el requisito.',
-    submit: 'Abrir en el correo',
     subject: 'Solicitud de perfil para Turnline: {{organization}}',
     errors: {
       organization: 'Escribe la organización.',

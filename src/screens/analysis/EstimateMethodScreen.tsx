@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card, RowCard } from '../../components/Card';
+import { RowCard } from '../../components/Card';
 import { GroupLabel } from '../../components/Heading';
-import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { MessageCard } from '../../components/MessageCard';
 import { Footnote, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
-import { spacing } from '../../theme/tokens';
 
 /** On the standard 20 m test. estimate.test.ts checks these levels. */
 const EXAMPLE = { speedKmh: 14, level: 12, lowerLevel: 8 };
@@ -39,15 +36,13 @@ export function EstimateMethodScreen(): ReactElement {
       />
       <GroupLabel title={t('analysis.method.stepsTitle')} />
       {STEPS.map(({ key, icon, tone }) => (
-        <Card key={key}>
-          <View style={styles.stepHeading}>
-            <IconTile name={icon} tone={tone} />
-            <AppText variant="headline" role="heading" style={styles.stepTitle}>
-              {t(`analysis.method.steps.${key}.title`)}
-            </AppText>
-          </View>
-          <AppText color="textSecondary">{t(`analysis.method.steps.${key}.text`, example)}</AppText>
-        </Card>
+        <MessageCard
+          key={key}
+          icon={icon}
+          tone={tone}
+          title={t(`analysis.method.steps.${key}.title`)}
+          message={t(`analysis.method.steps.${key}.text`, example)}
+        />
       ))}
       <GroupLabel title={t('analysis.method.limitsTitle')} />
       <RowCard>
@@ -63,8 +58,3 @@ export function EstimateMethodScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  stepHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stepTitle: { flex: 1 },
-});

@@ -9,7 +9,7 @@ import { LevelProgressBars } from '../../components/LevelProgressBars';
 import { ListRow } from '../../components/ListRow';
 import { HISTORY_FILTERS } from '../../domain/history';
 import { useAppStore } from '../../hooks/useAppStore';
-import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../library/library';
+import { getGoalProtocol } from '../../library/goalProtocol';
 
 const EVIDENCE_KINDS = HISTORY_FILTERS.filter((filter) => filter !== 'all');
 
@@ -23,7 +23,7 @@ export function NoSessions({ onStartTraining }: { onStartTraining: () => void })
         illustration={
           <View style={styles.bars}>
             <LevelProgressBars
-              protocol={getProtocol(goal?.rhythmProtocolId ?? DEFAULT_PROTOCOL_ID)}
+              protocol={getGoalProtocol(goal)}
               score={null}
               goalLevel={goal?.targetLevel ?? 8}
               height={88}

@@ -4,8 +4,8 @@ import { QueryFallback } from '../../components/QueryFallback';
 import type { HistoryFilter } from '../../domain/history';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTrend } from '../../hooks/useTrend';
+import { BestPaceCard } from './charts/BestPaceCard';
 import { LevelChartCard } from './charts/LevelChartCard';
-import { PaceCard } from './charts/PaceCard';
 import { RangeToggle } from './charts/RangeToggle';
 import { WeeklyDistanceCard } from './charts/WeeklyDistanceCard';
 import { EstimateCard } from './estimate/EstimateCard';
@@ -34,7 +34,7 @@ export const Overview = memo(function Overview(props: {
         <>
           {hasLevelChart && <LevelChartCard records={trend} shows="all" footer={footer} />}
           {hasPaceChart && (
-            <PaceCard
+            <BestPaceCard
               runs={trend.runs}
               hasComparison={false}
               footer={renderToggle(trend.hasOlderRuns)}
@@ -52,7 +52,7 @@ export const Overview = memo(function Overview(props: {
       return (
         <>
           <WeeklyDistanceCard />
-          <PaceCard runs={trend.runs} footer={renderToggle(trend.hasOlderRuns)} />
+          <BestPaceCard runs={trend.runs} footer={renderToggle(trend.hasOlderRuns)} />
         </>
       );
     case 'estimate': {

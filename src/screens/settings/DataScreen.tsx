@@ -20,7 +20,7 @@ const COUNTED_RECORDS = ['sessions', 'goals', 'practices'] as const;
 export function DataScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const counts = useStoredCounts();
   const { preview, exportBackup, pickBackup, deleteAllData, dismissResult } = useAppStore(
     'backup',
@@ -32,7 +32,7 @@ export function DataScreen(): ReactElement {
   const isEmpty = counts.status === 'ready' && sumCounts(counts.data) === 0;
 
   async function confirmAndDeleteAll(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('settings.data.deleteAll.confirmTitle'),
       message: t('settings.data.deleteAll.confirmMessage'),
       confirmLabel: t('settings.data.deleteAll.confirm'),

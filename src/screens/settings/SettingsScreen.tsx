@@ -9,10 +9,10 @@ import { Screen } from '../../components/Screen';
 import { LANGUAGES, type Language } from '../../domain/settings';
 import { unitSystemSchema } from '../../domain/units';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSettings } from '../../hooks/useSettings';
 import type { TabScreenProps } from '../../navigation/routes';
 import { ChoiceRow } from './ChoiceRow';
 import { SoundCard } from './SoundCard';
-import { useSettings } from './useSettings';
 import { WatchSyncCard } from './WatchSyncCard';
 
 /** Each language has its own name, so that its speakers find it in any other. */

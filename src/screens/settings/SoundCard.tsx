@@ -6,9 +6,9 @@ import { RowCard } from '../../components/Card';
 import { ToggleRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
 import { reportError } from '../../services/reportError';
 import { ChoiceRow } from './ChoiceRow';
-import { useSettings } from './useSettings';
 
 const VOLUMES = [0.25, 0.5, 0.75, 1];
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -40,17 +40,12 @@ export function SupportScreen(): ReactElement {
     name: ['category', 'message', 'includesAppDetails'],
   });
   const content = useSupportMail({ category, message, includesAppDetails });
-  const { send, outcome } = useMailSender();
-  const [submittedMessage, setSubmittedMessage] = useState<string | null>(null);
-  // An outcome describes the message that was submitted, and not a later edit of it.
-  const currentOutcome = message === submittedMessage ? outcome : null;
-  const isHandedOver = currentOutcome === 'composed' || currentOutcome === 'copied';
+  const { sendContent, outcome, isHandedOver } = useMailSender(message);
   useDiscardGuard(message.trim() !== '' && !isHandedOver);
 
   const submitRequest = handleSubmit(async () => {
     Keyboard.dismiss();
-    await send(content);
-    setSubmittedMessage(message);
+    await sendContent(content);
   });
 
   const messageError = formState.errors.message;
@@ -59,9 +54,9 @@ export function SupportScreen(): ReactElement {
 
   const footer = (
     <>
-      {currentOutcome && <MailOutcomeNotice outcome={currentOutcome} />}
+      {outcome && <MailOutcomeNotice outcome={outcome} />}
       <Button
-        label={t('settings.support.submit')}
+        label={t('common.mail.open')}
         icon="mail-outline"
         isBusy={formState.isSubmitting}
         onPress={() => void submitRequest()}

@@ -86,7 +86,7 @@ function SyncNowControl({ status }: { status: SyncStatus }): ReactElement {
   const resultText = getResultText();
   useAnnouncement(resultText);
 
-  async function handlePress(): Promise<void> {
+  async function runSync(): Promise<void> {
     setPhase('syncing');
     await syncNow();
     setPhase('finished');
@@ -100,7 +100,7 @@ function SyncNowControl({ status }: { status: SyncStatus }): ReactElement {
         variant="plain"
         size="compact"
         isBusy={phase === 'syncing'}
-        onPress={() => void handlePress()}
+        onPress={() => void runSync()}
       />
       {resultText !== null && (
         <AppText color="textSecondary" align="center" style={styles.result}>

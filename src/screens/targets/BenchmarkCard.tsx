@@ -6,7 +6,6 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { MetricRow } from '../../components/MetricRow';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { calculateBenchmark, calculateReadinessSpeedKmh } from '../../domain/benchmark';
 import { formatDuration } from '../../domain/duration';
 import { getTarget, type Profile } from '../../domain/profile';
@@ -41,13 +40,10 @@ export function BenchmarkCard({ profile }: { profile: Profile }): ReactElement {
     formatter.formatPace(3600 / run.paceSPerKm),
   ];
   return (
-    <Card>
-      <Row isSpread>
-        <AppText variant="headline" role="heading">
-          {t(protocolId ? 'targets.detail.benchmarkTitle' : 'targets.detail.runningRefTitle')}
-        </AppText>
-        {!protocolId && <Badge label={t('targets.detail.illustrative')} tone="estimate" />}
-      </Row>
+    <Card
+      title={t(protocolId ? 'targets.detail.benchmarkTitle' : 'targets.detail.runningRefTitle')}
+      accessory={!protocolId && <Badge label={t('targets.detail.illustrative')} tone="estimate" />}
+    >
       <MetricRow metrics={metrics} color="run" />
       <AppText color="textSecondary">
         {protocolId

@@ -5,11 +5,11 @@ import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { OptionList } from '../../components/OptionList';
 import { Sheet } from '../../components/Sheet';
-import { getProfileText, getTarget, type Profile } from '../../domain/profile';
+import { getProfileText, type Profile } from '../../domain/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinFacts } from '../../i18n/joinFacts';
 import { describeCategory } from '../../i18n/profileText';
-import { getProtocol, PROFILES } from '../../library/library';
+import { PROFILES } from '../../library/library';
 
 /** A group up to this size is listed on the page; a larger one opens in a sheet. */
 const MAX_INLINE_COUNT = 3;
@@ -28,18 +28,15 @@ export function GroupSwitcher({ profile, onSelect }: GroupSwitcherProps): ReactE
   if (members.length < 2) return null;
 
   const hasSeveralRoles = members.some(({ role }) => role !== profile.role);
-  const options = members.map((member) => {
-    const protocol = getProtocol(member.rhythmProtocolId);
-    return {
-      value: member.id,
-      label: joinFacts([
-        describeCategory(member, t),
-        hasSeveralRoles && getProfileText(member, i18n.language).role,
-      ]),
-      description: t(`common.targetMeaning.${member.targetMeaning}`),
-      figure: formatter.formatScore(protocol, getTarget(member), member.notation).text,
-    };
-  });
+  const options = members.map((member) => ({
+    value: member.id,
+    label: joinFacts([
+      describeCategory(member, t),
+      hasSeveralRoles && getProfileText(member, i18n.language).role,
+    ]),
+    description: t(`common.targetMeaning.${member.targetMeaning}`),
+    figure: formatter.formatTarget(member).text,
+  }));
 
   function selectMember(profileId: string): void {
     setIsOpen(false);

@@ -6,14 +6,13 @@ import { AppText } from '../../components/AppText';
 import { TouchableCard } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { SourceBadges } from '../../components/SourceBadges';
-import { getTarget, type Profile } from '../../domain/profile';
+import { type Profile } from '../../domain/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinFacts } from '../../i18n/joinFacts';
 import { describeProfile, describeSource } from '../../i18n/profileText';
+import { hasShortLane } from '../../library/goalProtocol';
 import { getProtocol } from '../../library/library';
 import { spacing } from '../../theme/tokens';
-
-const STANDARD_LANE_M = 20;
 
 interface ProfileRowProps {
   profile: Profile;
@@ -26,11 +25,11 @@ export const ProfileRow = memo(function ProfileRow({
 }: ProfileRowProps): ReactElement {
   const { t, i18n } = useTranslation();
   const protocol = getProtocol(profile.rhythmProtocolId);
-  const score = useFormatter().formatScore(protocol, getTarget(profile), profile.notation);
+  const score = useFormatter().formatTarget(profile);
   const meaning = t(`common.targetMeaning.${profile.targetMeaning}`);
   const description = joinFacts([
     describeProfile(profile, t, i18n.language),
-    protocol.shuttleM !== STANDARD_LANE_M && t('common.lane', { shuttleM: protocol.shuttleM }),
+    hasShortLane(protocol) && t('common.lane', { shuttleM: protocol.shuttleM }),
   ]);
   const label = joinFacts([
     profile.organization,

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -36,7 +36,6 @@ type ProfileRequest = z.infer<typeof requestSchema>;
 
 export function RequestProfileScreen({ route }: TabScreenProps<'RequestProfile'>): ReactElement {
   const { t } = useTranslation();
-  const { send, outcome } = useMailSender();
   const deviceRegion = getRegion(useFormatter().localeTag);
   const country = route.params?.country ?? deviceRegion;
   const { control, handleSubmit, formState } = useForm<ProfileRequest>({
@@ -49,17 +48,20 @@ export function RequestProfileScreen({ route }: TabScreenProps<'RequestProfile'>
       source: '',
     },
   });
+  const { sendContent, outcome, isHandedOver } = useMailSender(
+    JSON.stringify(useWatch({ control })),
+  );
   const tooLongMessage = t('targets.requestForm.errors.tooLong', { max: MAX_FIELD_LENGTH });
   useScreenTitle(t('targets.requestForm.title'));
-  useDiscardGuard(formState.isDirty && outcome !== 'composed' && outcome !== 'copied');
+  useDiscardGuard(formState.isDirty && !isHandedOver);
 
-  const submit = handleSubmit((request) => {
+  const submitRequest = handleSubmit((request) => {
     const lines = [
       ...REQUIRED_FIELDS.map((name) => `${t(`targets.requestForm.${name}`)}: ${request[name]}`),
       `${t('targets.requestForm.testType')}: ${t(`targets.testType.${request.testType}`)}`,
       request.source && `${t('targets.requestForm.sourceLine')}: ${request.source}`,
     ];
-    return send({
+    return sendContent({
       subject: t('targets.requestForm.subject', { organization: request.organization }),
       body: lines.filter(Boolean).join('\n'),
     });
@@ -69,10 +71,10 @@ export function RequestProfileScreen({ route }: TabScreenProps<'RequestProfile'>
     <>
       {outcome && <MailOutcomeNotice outcome={outcome} />}
       <Button
-        label={t('targets.requestForm.submit')}
+        label={t('common.mail.open')}
         icon="mail-outline"
         isBusy={formState.isSubmitting}
-        onPress={() => void submit()}
+        onPress={() => void submitRequest()}
       />
     </>
   );

@@ -92,16 +92,25 @@ describe('profile request', () => {
   it('names a missing field', async () => {
     await openRequestForm();
 
-    await press('Open in mail');
+    await press('Open in mail app');
 
     expect(screen.getByText('Enter the role you are applying for.')).toBeOnTheScreen();
+  });
+
+  it('withdraws the outcome when the request is edited', async () => {
+    await openRequestForm({ faults: ['noMailApp'] });
+    await typeText('Role', 'Agente');
+    await press('Open in mail app');
+    await screen.findByText('Copied to the clipboard');
+    await typeText('Role', 'Agente primero');
+    expect(screen.queryByText('Copied to the clipboard')).toBeNull();
   });
 
   it('says that the text was copied when there is no mail app', async () => {
     await openRequestForm({ faults: ['noMailApp'] });
     await typeText('Role', 'Agente');
 
-    await press('Open in mail');
+    await press('Open in mail app');
 
     expect(screen.getByText('Copied to the clipboard')).toBeOnTheScreen();
   });

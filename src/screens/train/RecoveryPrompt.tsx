@@ -15,7 +15,7 @@ import { UnsavedSessionCard } from './UnsavedSessionCard';
 /** Offers to resume, save or discard a session that a kill or an audio stall interrupted. */
 export function RecoveryPrompt({ checkpoint }: { checkpoint: Checkpoint }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { session, track } = checkpoint;
   const isTest = session.kind === 'formalTest';
   const storeName = session.kind === 'run' ? 'run' : 'beep';
@@ -34,7 +34,7 @@ export function RecoveryPrompt({ checkpoint }: { checkpoint: Checkpoint }): Reac
   }
 
   async function confirmAndDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('common.sessionEnd.discardTitle'),
       message: t('common.sessionEnd.discardMessage'),
       confirmLabel: t('common.discard.confirm'),

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { getSessionExactness } from '../../domain/goal';
 import { useAppStore } from '../../hooks/useAppStore';
-import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../library/library';
+import { getGoalProtocol } from '../../library/goalProtocol';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ActionTile } from './ActionTile';
@@ -24,7 +24,7 @@ import { PracticeList } from './practice/PracticeList';
 export function TrainScreen({ navigation }: TabScreenProps<'TrainHome'>): ReactElement {
   const { t } = useTranslation();
   const goal = useAppStore('userData', (state) => state.activeGoal);
-  const protocol = getProtocol(goal?.rhythmProtocolId ?? DEFAULT_PROTOCOL_ID);
+  const protocol = getGoalProtocol(goal);
   const canTakeTest = getSessionExactness(goal, protocol) === 'EXACT';
   const openGoals = (): void => navigation.navigate('GoalList');
 

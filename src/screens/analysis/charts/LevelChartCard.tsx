@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Chart, type ChartTarget } from '../../../components/chart/Chart';
-import { Row } from '../../../components/Row';
 import { getTargetMeaning } from '../../../domain/goal';
 import {
   createLevelTrend,
@@ -14,11 +13,10 @@ import {
 } from '../../../domain/levelTrend';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../../library/library';
-import { formatTarget } from '../estimate/estimateText';
-import { useOpenSession } from '../useOpenSession';
 import { Legend } from './Legend';
 import { createLevelAxis } from './levelAxis';
 import { describeEstimates, describeOtherTests, describeTests } from './levelText';
@@ -77,7 +75,7 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
       ? {
           value: trend.goalPosition,
           meaning: t(`common.targetMeaning.${getTargetMeaning(goal)}`),
-          label: t('analysis.level.goal', { target: formatTarget(goal, formatter) }),
+          label: t('analysis.level.goal', { target: formatter.formatTarget(goal).text }),
         }
       : null;
   const positions = [...targets.map(({ y }) => y), ...(reference ? [reference.value] : [])];
@@ -93,17 +91,15 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
   ].filter(Boolean);
   const legendKinds = LEGEND_KINDS.filter((kind) => series.some((entry) => entry.kind === kind));
 
+  const legend = (
+    <Legend
+      entries={legendKinds.map((kind) => ({ kind, label: t(`analysis.level.legend.${kind}`) }))}
+      referenceLabel={reference?.meaning}
+    />
+  );
+
   return (
-    <Card>
-      <Row isSpread>
-        <AppText variant="headline" role="heading">
-          {title}
-        </AppText>
-        <Legend
-          entries={legendKinds.map((kind) => ({ kind, label: t(`analysis.level.legend.${kind}`) }))}
-          referenceLabel={reference?.meaning}
-        />
-      </Row>
+    <Card title={title} accessory={legend}>
       <Chart
         label={joinFacts([title, reference?.label, reference?.meaning, testText, estimateText])}
         height={targets.length === 0 ? 130 : 180}
@@ -117,9 +113,9 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
         targets={targets}
         onPressTarget={openSession}
       >
-        {(project) =>
+        {(projectPoint) =>
           series.map((entry, index) => (
-            <Series key={index} kind={entry.kind} points={entry.targets.map(project)} />
+            <Series key={index} kind={entry.kind} points={entry.targets.map(projectPoint)} />
           ))
         }
       </Chart>

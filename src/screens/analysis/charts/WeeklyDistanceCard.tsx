@@ -66,9 +66,9 @@ function WeeklyDistances({ weeks }: { weeks: readonly WeeklyDistance[] }): React
         xAxis={{ domain: [-0.2, weeks.length - 0.8], ticks }}
         yAxis={{ domain: [0, Math.max(...weeks.map((week) => week.distanceM))], ticks: [] }}
       >
-        {(project) =>
+        {(projectPoint) =>
           weeks.map(({ weekStart, distanceM }, index) => (
-            <Bar key={weekStart} index={index} distanceM={distanceM} project={project} />
+            <Bar key={weekStart} index={index} distanceM={distanceM} projectPoint={projectPoint} />
           ))
         }
       </Chart>
@@ -76,13 +76,13 @@ function WeeklyDistances({ weeks }: { weeks: readonly WeeklyDistance[] }): React
   );
 }
 
-function Bar(props: { index: number; distanceM: number; project: Projection }): ReactElement {
-  const { index, distanceM, project } = props;
+function Bar(props: { index: number; distanceM: number; projectPoint: Projection }): ReactElement {
+  const { index, distanceM, projectPoint } = props;
   const colors = useColors();
   const formatter = useFormatter();
-  const base = project({ x: index, y: 0 });
-  const width = project({ x: index + BAR_RATIO, y: 0 }).x - base.x;
-  const height = Math.max(MIN_BAR_HEIGHT, base.y - project({ x: index, y: distanceM }).y);
+  const base = projectPoint({ x: index, y: 0 });
+  const width = projectPoint({ x: index + BAR_RATIO, y: 0 }).x - base.x;
+  const height = Math.max(MIN_BAR_HEIGHT, base.y - projectPoint({ x: index, y: distanceM }).y);
   const distance = distanceM / UNIT_LENGTH_M[formatter.units];
   return (
     <>

@@ -10,11 +10,11 @@ import { Touchable } from '../../../components/Touchable';
 import { getCalendarDate } from '../../../domain/calendar';
 import type { EligibleRun, EstimateBasis } from '../../../domain/estimate';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { spacing } from '../../../theme/tokens';
 import { CardLink } from '../CardLink';
-import { useOpenSession } from '../useOpenSession';
 
 /** A link that expands to the runs behind an estimate. */
 export function BasisRuns({ basis }: { basis: EstimateBasis }): ReactElement {

@@ -9,10 +9,9 @@ import { Row } from '../../../components/Row';
 import type { EstimateResult } from '../../../domain/estimate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
+import { hasShortLane } from '../../../library/goalProtocol';
 import { spacing } from '../../../theme/tokens';
 import { describeBasis, describeGoalGap, describeLevel } from './estimateText';
-
-const STANDARD_LANE_M = 20;
 
 interface EstimatedLevelProps {
   estimate: Extract<EstimateResult, { status: 'estimated' }>;
@@ -27,7 +26,7 @@ export function EstimatedLevel({ estimate }: EstimatedLevelProps): ReactElement 
   const caveats = [
     describeBasis(basis, t, formatter),
     t('analysis.estimate.caveat'),
-    protocol.shuttleM < STANDARD_LANE_M &&
+    hasShortLane(protocol) &&
       t('analysis.estimate.shortLaneCaveat', { shuttleM: protocol.shuttleM }),
   ];
   return (

@@ -3,11 +3,9 @@ import type { TFunction } from 'i18next';
 import { getCalendarDate } from '../../../domain/calendar';
 import type { EstimateBasis } from '../../../domain/estimate';
 import { getTargetMeaning, type Goal } from '../../../domain/goal';
-import { getTarget } from '../../../domain/profile';
 import { getStage, type Protocol } from '../../../domain/protocol';
 import { countShuttles, type Notation } from '../../../domain/score';
 import type { Formatter } from '../../../i18n/formatter';
-import { getProtocol } from '../../../library/library';
 
 /** Returns a whole level in `notation`: "level 8", "62–72 laps" or "7–8 stages". */
 export function describeLevel(
@@ -28,15 +26,10 @@ export function describeLevel(
   }
 }
 
-export function formatTarget(goal: Goal, formatter: Formatter): string {
-  const protocol = getProtocol(goal.rhythmProtocolId);
-  return formatter.formatScore(protocol, getTarget(goal), goal.notation).text;
-}
-
 /** Returns the target with its meaning, such as "8.8 (minimum to pass)". */
 export function describeTarget(goal: Goal, t: TFunction, formatter: Formatter): string {
   const meaning = t(`common.targetMeaning.${getTargetMeaning(goal)}`);
-  return `${formatTarget(goal, formatter)} (${meaning.toLowerCase()})`;
+  return `${formatter.formatTarget(goal).text} (${meaning.toLowerCase()})`;
 }
 
 /** Compares the goal with `lowerLevel`, never with the more flattering `estimatedLevel`. */

@@ -11,9 +11,9 @@ import { getCalendarDate, type CalendarDate } from '../../../domain/calendar';
 import type { HistoryFilter } from '../../../domain/history';
 import type { Session } from '../../../domain/session';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useOpenSession } from '../../../hooks/useOpenSession';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { spacing } from '../../../theme/tokens';
-import { useOpenSession } from '../useOpenSession';
 import { describeSession } from './describeSession';
 
 interface SessionRowProps {

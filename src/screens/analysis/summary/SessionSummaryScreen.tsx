@@ -13,7 +13,6 @@ import { Screen } from '../../../components/Screen';
 import { SessionBadge } from '../../../components/SessionBadge';
 import type { Session, SessionRecord } from '../../../domain/session';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useSessionRecord } from '../../../hooks/useSessionRecord';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import type { RootScreenProps } from '../../../navigation/routes';
@@ -28,13 +27,13 @@ export function SessionSummaryScreen({
 }: RootScreenProps<'SessionSummary'>): ReactElement {
   const { t } = useTranslation();
   const query = useSessionRecord(route.params.sessionId);
-  const close = (): void => navigation.goBack();
+  const closeSummary = (): void => navigation.goBack();
   return (
-    <Screen footer={<Button label={t('common.done')} onPress={close} />}>
+    <Screen footer={<Button label={t('common.done')} onPress={closeSummary} />}>
       {query.status !== 'ready' && <QueryFallback query={query} />}
       {query.status === 'ready' && query.data && (
         <>
-          <SummaryBar session={query.data.session} onDeleted={close} />
+          <SummaryBar session={query.data.session} onDeleted={closeSummary} />
           <SummaryBody {...query.data} />
         </>
       )}
@@ -54,20 +53,13 @@ export function SessionSummaryScreen({
 function SummaryBar(props: { session: Session; onDeleted: () => void }): ReactElement {
   const { session, onDeleted } = props;
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { runWrite } = useWriteAction();
+  const { confirmAndDelete } = useWriteAction();
   const deleteSession = useAppStore('userData', (state) => state.deleteSession);
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('common.summary.deleteTitle'),
-      message: t('common.summary.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    if (!isConfirmed) return;
-    await deleteSession(session);
-    onDeleted();
-  }
+  const deleteQuestion = {
+    title: t('common.summary.deleteTitle'),
+    message: t('common.summary.deleteMessage'),
+  };
 
   return (
     <View style={styles.bar}>
@@ -78,7 +70,9 @@ function SummaryBar(props: { session: Session; onDeleted: () => void }): ReactEl
       <IconButton
         label={t('common.summary.delete')}
         icon="trash-outline"
-        onPress={() => runWrite(confirmAndDelete)}
+        onPress={() =>
+          confirmAndDelete(deleteQuestion, () => deleteSession(session).then(onDeleted))
+        }
       />
     </View>
   );

@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/Icon';
+import { MessageCard } from '../../../components/MessageCard';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { spacing } from '../../../theme/tokens';
 import { BackupOutcomeNotice } from './BackupOutcomeNotice';
 
 const APPEARANCES = {
@@ -31,16 +27,12 @@ export function TaskCard({ task, onStart, disabledReason, children }: TaskCardPr
   const { icon, tone, variant } = APPEARANCES[task];
   const isOtherTaskActive = activeTask !== null && activeTask !== task;
   return (
-    <Card>
-      <View style={styles.header}>
-        <IconTile name={icon} tone={tone} />
-        <AppText variant="headline" role="heading" style={styles.title}>
-          {t(`settings.data.${task}.title`)}
-        </AppText>
-      </View>
-      <AppText color="textSecondary">
-        {disabledReason ?? t(`settings.data.${task}.message`)}
-      </AppText>
+    <MessageCard
+      icon={icon}
+      tone={tone}
+      title={t(`settings.data.${task}.title`)}
+      message={disabledReason ?? t(`settings.data.${task}.message`)}
+    >
       <BackupOutcomeNotice task={task} />
       {children}
       <Button
@@ -50,11 +42,6 @@ export function TaskCard({ task, onStart, disabledReason, children }: TaskCardPr
         isDisabled={isOtherTaskActive || disabledReason !== undefined}
         onPress={() => void onStart()}
       />
-    </Card>
+    </MessageCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-});

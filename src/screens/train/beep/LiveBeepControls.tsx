@@ -12,7 +12,7 @@ import { useAccent, useLiveBeep } from './useLiveBeep';
 
 export function LiveBeepControls(): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const accentStyle = { backgroundColor: useColors()[useAccent()] };
   const isTest = useLiveBeep(({ state }) => state.isTest);
   const isPlaying = useLiveBeep(({ state }) => isRunning(state) || state.status === 'finished');
@@ -28,7 +28,7 @@ export function LiveBeepControls(): ReactElement {
   async function confirmAndStop(): Promise<void> {
     const isConfirmed =
       !hasShuttles ||
-      (await confirm({
+      (await askConfirmation({
         title: t('beep.live.stopTitle'),
         message: t('beep.live.stopMessage'),
         confirmLabel: t('beep.live.stop'),

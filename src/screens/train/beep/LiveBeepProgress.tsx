@@ -3,42 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { LevelProgressBars } from '../../../components/LevelProgressBars';
-import { MetricRow } from '../../../components/MetricRow';
 import { RepeatSegments } from '../../../components/RepeatSegments';
 import { Row } from '../../../components/Row';
 import { countShuttlesTo, findLastCompleted } from '../../../domain/beep/schedule';
-import { formatDuration } from '../../../domain/duration';
-import { getStage } from '../../../domain/protocol';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { useAccent, useLiveBeep } from './useLiveBeep';
-
-/** Time, speed, and the distance of a test. Practice has no distance, so it counts shuttles. */
-export function LiveMetrics(): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const protocol = useLiveBeep((live) => live.protocol);
-  const isTest = useLiveBeep(({ state }) => state.isTest);
-  const elapsedS = useLiveBeep(({ state }) => Math.floor(state.playedS));
-  const level = useLiveBeep(({ display }) => display.current.level);
-  const count = useLiveBeep(({ display }) => display.completedShuttleCount);
-  const metrics = [
-    { value: formatDuration(elapsedS), label: t('common.units.time') },
-    isTest
-      ? formatter.formatLaneDistance(count * protocol.shuttleM)
-      : { value: formatter.formatNumber(count), label: t('beep.shuttles', { count }) },
-    formatter.formatSpeed(getStage(protocol, level).speedKmh),
-  ];
-  return (
-    <Card style={styles.metrics}>
-      <MetricRow metrics={metrics} />
-    </Card>
-  );
-}
 
 /** The last completed shuttle, which Stopped records, and the distance to the goal. */
 export function RisingProgress({ hasBars }: { hasBars: boolean }): ReactElement {
@@ -108,7 +81,6 @@ export function RepeatProgress(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  metrics: { paddingVertical: spacing.md },
   progress: { gap: spacing.sm, paddingHorizontal: spacing.xs },
   captions: { rowGap: 0 },
 });

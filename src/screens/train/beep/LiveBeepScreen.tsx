@@ -11,7 +11,8 @@ import { BeepDial } from './BeepDial';
 import { LaneCard } from './LaneCard';
 import { LiveBeepControls } from './LiveBeepControls';
 import { LiveBeepHeader } from './LiveBeepHeader';
-import { LiveMetrics, RepeatProgress, RisingProgress } from './LiveBeepProgress';
+import { RepeatProgress, RisingProgress } from './LiveBeepProgress';
+import { LiveMetrics } from './LiveMetrics';
 import { useBeepProgress } from './useBeepProgress';
 import { useLiveBeep } from './useLiveBeep';
 

@@ -19,7 +19,8 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { describeWorkout } from '../../../i18n/workoutText';
-import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../../library/library';
+import { getGoalProtocol } from '../../../library/goalProtocol';
+import { getProtocol } from '../../../library/library';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActivityBadge } from './ActivityBadge';
 import { SoundCheck } from './SoundCheck';
@@ -37,8 +38,8 @@ function RequestedRhythm({ request }: { request: SessionRequest<RhythmWorkout> }
   const { t } = useTranslation();
   const formatter = useFormatter();
   const startRhythm = useAppStore('beep', (state) => state.startRhythm);
-  const { status, start } = useBeepStart();
-  const startPractice = (): void => start(() => startRhythm(request));
+  const { status, startBeeps } = useBeepStart();
+  const startPractice = (): void => startBeeps(() => startRhythm(request));
   const startOnMount = useEffectEvent(startPractice);
   useEffect(() => startOnMount(), []);
 
@@ -68,17 +69,17 @@ function RisingRhythmForm(): ReactElement {
   const goal = useAppStore('userData', (state) => state.activeGoal);
   const beepsEnabled = useAppStore('settings', (state) => state.settings.beepsEnabled);
   const startRhythm = useAppStore('beep', (state) => state.startRhythm);
-  const { status, start } = useBeepStart();
+  const { status, startBeeps } = useBeepStart();
   const [levelText, setLevelText] = useState('1');
   const [haptic, setHaptic] = useState<HapticGuide>('off');
-  const protocol = getProtocol(goal?.rhythmProtocolId ?? DEFAULT_PROTOCOL_ID);
+  const protocol = getGoalProtocol(goal);
   const exactness = getSessionExactness(goal, protocol);
   const stage = protocol.stages.find(({ level }) => level === parseDecimal(levelText));
 
   function startPractice(): void {
     if (!stage) return;
     const workout = createRisingWorkout(goal, protocol, stage.level);
-    start(() => startRhythm({ workout, haptic, practiceId: null }));
+    startBeeps(() => startRhythm({ workout, haptic, practiceId: null }));
   }
 
   const footer = (

@@ -16,7 +16,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { describeGoalTarget } from '../../../i18n/goalTargetText';
-import { DEFAULT_PROTOCOL_ID, getProtocol } from '../../../library/library';
+import { getGoalProtocol } from '../../../library/goalProtocol';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActivityBadge } from './ActivityBadge';
 import { SoundCheck } from './SoundCheck';
@@ -28,8 +28,8 @@ export function TestSetupScreen({ navigation }: RootScreenProps<'TestSetup'>): R
   const formatter = useFormatter();
   const goal = useAppStore('userData', (state) => state.activeGoal);
   const startTest = useAppStore('beep', (state) => state.startTest);
-  const { status, start } = useBeepStart();
-  const protocol = getProtocol(goal?.rhythmProtocolId ?? DEFAULT_PROTOCOL_ID);
+  const { status, startBeeps } = useBeepStart();
+  const protocol = getGoalProtocol(goal);
   useScreenTitle(t('common.activity.formalTest'));
 
   if (getSessionExactness(goal, protocol) !== 'EXACT') {
@@ -39,7 +39,7 @@ export function TestSetupScreen({ navigation }: RootScreenProps<'TestSetup'>): R
     <Button
       label={t('beep.testSetup.start')}
       isBusy={status === 'starting'}
-      onPress={() => start(startTest)}
+      onPress={() => startBeeps(startTest)}
     />
   );
   return (

@@ -12,7 +12,7 @@ type BeepStartStatus = 'idle' | 'starting' | 'failed';
 interface BeepStart {
   status: BeepStartStatus;
   /** Runs `startSession` unless one is starting, then opens the live screen or an error. */
-  start: (startSession: () => Promise<void>) => void;
+  startBeeps: (startSession: () => Promise<void>) => void;
 }
 
 export function useBeepStart(): BeepStart {
@@ -35,7 +35,7 @@ export function useBeepStart(): BeepStart {
     });
   }
 
-  function start(startSession: () => Promise<void>): void {
+  function startBeeps(startSession: () => Promise<void>): void {
     if (isStartingRef.current) return;
     isStartingRef.current = true;
     setStatus('starting');
@@ -46,5 +46,5 @@ export function useBeepStart(): BeepStart {
     );
   }
 
-  return { status, start };
+  return { status, startBeeps };
 }

@@ -1,13 +1,13 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { AppText } from '../../../components/AppText';
-import { useGuideText } from '../../../components/guide/useGuideText';
+import { ChartLabel } from '../../../components/chart/ChartLabel';
 import type { CalibrationPoint } from '../../../domain/calibration';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { fonts } from '../../../theme/typography';
+import { useGuideText } from '../../../hooks/useGuideText';
 import { useColors } from '../../../theme/useColors';
 import { layOutChart } from './chartLayout';
 
@@ -56,26 +56,21 @@ export function CadenceChart({ points, height }: CadenceChartProps): ReactElemen
             <Circle cx={x} cy={y} r={6} fill={colors.rhythm} stroke={colors.card} strokeWidth={2} />
             {hasLabel && (
               <>
-                <SvgText
+                <ChartLabel
                   x={x}
                   y={isLocalMinimum ? y + 22 : y - 13}
-                  textAnchor="middle"
-                  fontFamily={fonts.bold}
-                  fontSize={14}
-                  fill={colors.text}
-                >
-                  {formatNumber(cadenceSpm)}
-                </SvgText>
-                <SvgText
+                  text={formatNumber(cadenceSpm)}
+                  anchor="middle"
+                  color="text"
+                  size={14}
+                  isBold
+                />
+                <ChartLabel
                   x={x}
                   y={height + 16}
-                  textAnchor="middle"
-                  fontFamily={fonts.medium}
-                  fontSize={12}
-                  fill={colors.textSecondary}
-                >
-                  {formatSpeed(speedKmh).value}
-                </SvgText>
+                  text={formatSpeed(speedKmh).value}
+                  anchor="middle"
+                />
               </>
             )}
           </Fragment>

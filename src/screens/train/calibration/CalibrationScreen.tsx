@@ -1,11 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasProgress, type CalibrationFlow } from '../../../domain/guide/calibrationFlow';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useFormExit } from '../../../hooks/useFormExit';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { getStackOptions } from '../../../navigation/stackOptions';
@@ -19,12 +18,10 @@ import { StartStep } from './StartStep';
 
 export function CalibrationScreen({ navigation }: RootScreenProps<'Calibration'>): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const flow = useAppStore('calibration', (state) => state.flow);
   const closeCalibration = useAppStore('calibration', (state) => state.closeCalibration);
   const hasPrevious = useAppStore('userData', (state) => state.calibration !== null);
   const [chosenSpeedsKmh, setChosenSpeedsKmh] = useState<number[] | null>(null);
-  const [isSaved, setIsSaved] = useState(false);
 
   // The stages are dark like every live screen, and so is the header above them.
   const systemScheme = use(ColorSchemeContext);
@@ -35,23 +32,19 @@ export function CalibrationScreen({ navigation }: RootScreenProps<'Calibration'>
     navigation.setOptions({ ...getStackOptions(PALETTES[colorScheme]), title });
   }, [navigation, colorScheme, t]);
 
-  usePreventRemove(flow !== null && hasProgress(flow) && !isSaved, ({ data }) => {
-    void confirm({
-      title: t('guide.calibration.leave.title'),
-      message: t(`guide.calibration.leave.${hasPrevious ? 'messageWithPrevious' : 'message'}`),
-      confirmLabel: t('guide.calibration.leave.confirm'),
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  const finishForm = useFormExit(flow !== null && hasProgress(flow), () => navigation.goBack(), {
+    title: t('guide.calibration.leave.title'),
+    message: t(`guide.calibration.leave.${hasPrevious ? 'messageWithPrevious' : 'message'}`),
+    confirmLabel: t('guide.calibration.leave.confirm'),
+    cancelLabel: t('common.cancel'),
   });
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [navigation, isSaved]);
   useEffect(() => closeCalibration, [closeCalibration]);
 
   return (
     <ColorSchemeContext value={colorScheme}>
       {!flow && <SpeedsStep initialSpeedsKmh={chosenSpeedsKmh} onChosen={setChosenSpeedsKmh} />}
       {isInStage && <Stage flow={flow} />}
-      {flow?.phase.type === 'result' && <ResultStep flow={flow} onSaved={() => setIsSaved(true)} />}
+      {flow?.phase.type === 'result' && <ResultStep flow={flow} onSaved={finishForm} />}
     </ColorSchemeContext>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useGuideText } from '../../../components/guide/useGuideText';
 import { getCalendarDate } from '../../../domain/calendar';
 import type { Calibration } from '../../../domain/calibration';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useGuideText } from '../../../hooks/useGuideText';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { CadenceChart } from './CadenceChart';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../../components/Button';
 import { Card, RowCard } from '../../../components/Card';
-import { useGuideText } from '../../../components/guide/useGuideText';
 import { PageHeading } from '../../../components/Heading';
 import { ListRow } from '../../../components/ListRow';
 import { Footnote, Notice } from '../../../components/Notice';
@@ -12,6 +11,7 @@ import { getMeasuredPoints, type CalibrationFlow } from '../../../domain/guide/c
 import { hasCadenceDrop } from '../../../domain/guide/plausibility';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useGuideText } from '../../../hooks/useGuideText';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { CadenceChart } from './CadenceChart';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
+import { SegmentedProgressBar } from '../../../components/SegmentedProgressBar';
 import { formatDuration } from '../../../domain/duration';
 import {
   getCurrentStage,
@@ -11,11 +11,10 @@ import {
   isRunningPhase,
   type CalibrationFlow,
 } from '../../../domain/guide/calibrationFlow';
-import { LEAD_IN_MS, STAGE_DURATION_MS } from '../../../domain/guide/stage';
+import { COUNT_DURATION_MS, LEAD_IN_MS, STAGE_DURATION_MS } from '../../../domain/guide/stage';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { selectStepCounter } from '../../../stores/calibrationStore';
-import { radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 import { StagePaceCard } from './StagePaceCard';
 import { StageHeader } from './StageHeader';
@@ -24,6 +23,7 @@ import { StageFigure, StagePanel } from './StagePanel';
 /** The lead-in, the count and the wait for the sensor. */
 export function RunningStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'guide.calibration.live' });
+  const colors = useColors();
   const stepCounter = useAppStore('calibration', selectStepCounter);
   const redoStage = useAppStore('calibration', (state) => state.redoStage);
   const runningPhase = isRunningPhase(flow.phase) ? flow.phase : null;
@@ -32,6 +32,14 @@ export function RunningStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   const isCounting = phaseType === 'counting';
   const label = t(isCounting && stepCounter !== 'sensor' ? 'countingManually' : phaseType);
   useAnnouncement(label);
+  const segments = [
+    { flex: LEAD_IN_MS, height: 6, filledRatio: elapsedMs / LEAD_IN_MS },
+    {
+      flex: COUNT_DURATION_MS,
+      height: 14,
+      filledRatio: (elapsedMs - LEAD_IN_MS) / COUNT_DURATION_MS,
+    },
+  ];
 
   return (
     <Screen
@@ -54,45 +62,13 @@ export function RunningStep({ flow }: { flow: CalibrationFlow }): ReactElement {
           value={formatDuration(runningPhase ? getRemainingS(runningPhase) : 0)}
           caption={t(`${phaseType}Hint`)}
         />
-        <View style={styles.progress}>
-          <ProgressSegment startMs={0} endMs={LEAD_IN_MS} elapsedMs={elapsedMs} height={6} />
-          <ProgressSegment
-            startMs={LEAD_IN_MS}
-            endMs={STAGE_DURATION_MS}
-            elapsedMs={elapsedMs}
-            height={14}
-          />
-        </View>
+        <SegmentedProgressBar
+          segments={segments}
+          fillColor={colors.rhythm}
+          trackColor={colors.background}
+        />
       </StagePanel>
       <StagePaceCard targetSpeedKmh={getCurrentStage(flow).speedKmh} />
     </Screen>
   );
 }
-
-interface ProgressSegmentProps {
-  startMs: number;
-  endMs: number;
-  elapsedMs: number;
-  height: number;
-}
-
-function ProgressSegment({
-  startMs,
-  endMs,
-  elapsedMs,
-  height,
-}: ProgressSegmentProps): ReactElement {
-  const colors = useColors();
-  const durationMs = endMs - startMs;
-  const ratio = Math.min(Math.max((elapsedMs - startMs) / durationMs, 0), 1);
-  return (
-    <View style={[styles.segment, { flex: durationMs, backgroundColor: colors.background }]}>
-      <View style={{ width: `${ratio * 100}%`, height, backgroundColor: colors.rhythm }} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  segment: { borderRadius: radius.pill, overflow: 'hidden' },
-});

@@ -6,10 +6,10 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { MetricRow } from '../../../components/MetricRow';
 import { Footnote } from '../../../components/Notice';
+import { PaceGauge } from '../../../components/PaceGauge';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { radius } from '../../../theme/tokens';
-import { PaceGauge } from '../run/PaceGauge';
 
 /** The GPS pace against the stage's target, or only the target without location access. */
 export function StagePaceCard({ targetSpeedKmh }: { targetSpeedKmh: number }): ReactElement {

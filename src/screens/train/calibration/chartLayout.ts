@@ -1,3 +1,4 @@
+import { createScale } from '../../../components/chart/scale';
 import { sortBySpeed } from '../../../domain/cadence';
 import type { CalibrationPoint } from '../../../domain/calibration';
 import { getCalibratedRange } from '../../../domain/guide/guideStatus';
@@ -29,12 +30,13 @@ export function layOutChart(
   const minSpm = Math.min(...cadencesSpm);
   const spanSpm = Math.max(Math.max(...cadencesSpm) - minSpm, MIN_CADENCE_SPAN_SPM);
   const plotWidth = Math.max(width - 2 * SIDE_MARGIN, 0);
-  const plotHeight = height - TOP_MARGIN - BOTTOM_MARGIN;
+  const scaleX = createScale([minKmh, maxKmh], [SIDE_MARGIN, SIDE_MARGIN + plotWidth]);
+  const scaleY = createScale([minSpm, minSpm + spanSpm], [height - BOTTOM_MARGIN, TOP_MARGIN]);
 
   let previousLabelX = -Infinity;
   return sortBySpeed(points).map((point, index, sortedPoints) => {
-    const x = SIDE_MARGIN + (plotWidth * (point.speedKmh - minKmh)) / (maxKmh - minKmh);
-    const y = height - BOTTOM_MARGIN - (plotHeight * (point.cadenceSpm - minSpm)) / spanSpm;
+    const x = scaleX(point.speedKmh);
+    const y = scaleY(point.cadenceSpm);
     const clearance = Math.min(x - previousLabelX, SIDE_MARGIN + plotWidth - x);
     const hasLabel = point.speedKmh === maxKmh || clearance >= LABEL_WIDTH;
     if (hasLabel) previousLabelX = x;

@@ -24,7 +24,8 @@ import { createStandardRequirement, findProfileRequirement } from '../../../libr
 import { openTrainHome } from '../../../navigation/openTrainHome';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { DueDateField } from './DueDateField';
-import { GoalPreview, LowTargetNotice } from './GoalPreview';
+import { GoalPreview } from './GoalPreview';
+import { LowTargetNotice } from './LowTargetNotice';
 import { ProtocolField } from './ProtocolField';
 import { TargetFields } from './TargetFields';
 import { useRequirementHeading } from './useRequirementHeading';
@@ -76,7 +77,7 @@ export function GoalEditorScreen({
     );
   }
 
-  const submit = handleSubmit(async (fields) => {
+  const submitGoal = handleSubmit(async (fields) => {
     await saveGoal({
       ...fields,
       id: storedGoal?.id ?? createId(),
@@ -92,7 +93,7 @@ export function GoalEditorScreen({
         <Button
           label={t('goals.editor.save')}
           isBusy={isWriting}
-          onPress={() => runWrite(submit)}
+          onPress={() => runWrite(submitGoal)}
         />
       }
     >

@@ -10,13 +10,10 @@ import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { SourceBadges } from '../../../components/SourceBadges';
 import { getTargetMeaning, type Goal } from '../../../domain/goal';
-import { getTarget } from '../../../domain/profile';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { joinFacts } from '../../../i18n/joinFacts';
-import { getProtocol } from '../../../library/library';
 import type { RootNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens';
 import { useRequirementHeading } from './useRequirementHeading';
@@ -25,22 +22,16 @@ export function GoalListItem({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const formatter = useFormatter();
-  const confirm = useConfirm();
-  const { runWrite } = useWriteAction();
+  const { runWrite, confirmAndDelete } = useWriteAction();
   const saveGoal = useAppStore('userData', (state) => state.saveGoal);
   const deleteGoal = useAppStore('userData', (state) => state.deleteGoal);
   const heading = useRequirementHeading(goal);
-  const protocol = getProtocol(goal.rhythmProtocolId);
   const { profileId } = goal;
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('goals.list.deleteTitle'),
-      message: t('goals.list.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) await deleteGoal(goal.id);
-  }
+  const deleteQuestion = {
+    title: t('goals.list.deleteTitle'),
+    message: t('goals.list.deleteMessage'),
+  };
 
   const mainAction = goal.active
     ? {
@@ -54,10 +45,7 @@ export function GoalListItem({ goal }: { goal: Goal }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        {...heading}
-        value={formatter.formatScore(protocol, getTarget(goal), goal.notation).text}
-      />
+      <ListRow {...heading} value={formatter.formatTarget(goal).text} />
       <Row isSpread style={styles.facts}>
         <SourceBadges source={goal.source} exactness={goal.exactness} />
         <AppText variant="badge" color="textSecondary">
@@ -83,7 +71,7 @@ export function GoalListItem({ goal }: { goal: Goal }): ReactElement {
         <IconButton
           label={t('goals.list.delete', { title: heading.title })}
           icon="trash-outline"
-          onPress={() => runWrite(confirmAndDelete)}
+          onPress={() => confirmAndDelete(deleteQuestion, () => deleteGoal(goal.id))}
         />
       </View>
     </Card>

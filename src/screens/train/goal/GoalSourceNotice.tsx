@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { createProfileRequirement, hasProfileChanged, type Goal } from '../../../domain/goal';
-import { getTarget } from '../../../domain/profile';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useWriteAction } from '../../../hooks/useWriteAction';
-import { findProfile, getProtocol } from '../../../library/library';
+import { findProfile } from '../../../library/library';
 
 /** Says when the library's profile has a new target, or is marked as outdated. */
 export function GoalSourceNotice({ goal }: { goal: Goal }): ReactElement | null {
@@ -18,8 +17,7 @@ export function GoalSourceNotice({ goal }: { goal: Goal }): ReactElement | null 
   const profile = goal.profileId === null ? null : findProfile(goal.profileId);
 
   if (profile && hasProfileChanged(goal, profile)) {
-    const protocol = getProtocol(profile.rhythmProtocolId);
-    const score = formatter.formatScore(protocol, getTarget(profile), profile.notation).text;
+    const score = formatter.formatTarget(profile).text;
     const updatedGoal = { ...goal, ...createProfileRequirement(profile) };
     return (
       <Notice

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +9,11 @@ import { getCalendarDate } from '../../../domain/calendar';
 import type { Baseline } from '../../../domain/plan/baseline';
 import type { ActivePlan } from '../../../domain/plan/plan';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
-import type { RootNavigation } from '../../../navigation/routes';
+import { hasShortLane } from '../../../library/goalProtocol';
 import { usePlanText } from './usePlanText';
-
-/** The lane length that the allowance for turns was measured on. */
-const STANDARD_LANE_M = 20;
 
 /** The session that the plan starts from, and the limits of that choice. */
 export function BaselineSection({ plan }: { plan: ActivePlan }): ReactElement {
@@ -26,7 +23,7 @@ export function BaselineSection({ plan }: { plan: ActivePlan }): ReactElement {
   const notes = [
     isRun && t('plan.baseline.runNote'),
     isRun && baseline.isBelowLevel1 && t('plan.baseline.belowLevel1'),
-    isRun && protocol.shuttleM < STANDARD_LANE_M && t('plan.baseline.shortLane'),
+    isRun && hasShortLane(protocol) && t('plan.baseline.shortLane'),
     skippedTestReason && t(`plan.baseline.${skippedTestReason}`),
   ].filter(Boolean);
   return (
@@ -39,14 +36,14 @@ export function BaselineSection({ plan }: { plan: ActivePlan }): ReactElement {
 
 function BaselineCard({ plan, baseline }: { plan: ActivePlan; baseline: Baseline }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
+  const openSession = useOpenSession();
   const { formatPace, formatDay } = useFormatter();
-  const { formatTarget } = usePlanText(plan);
+  const { formatScore } = usePlanText(plan);
   const today = useToday();
   const { session } = baseline;
   const evidence =
     baseline.source === 'test'
-      ? t('plan.baseline.test', { score: formatTarget(baseline.score) })
+      ? t('plan.baseline.test', { score: formatScore(baseline.score) })
       : t('plan.baseline.run', { pace: formatPace(baseline.speedKmh).text });
   return (
     <RowCard>
@@ -54,7 +51,7 @@ function BaselineCard({ plan, baseline }: { plan: ActivePlan; baseline: Baseline
         {...EVIDENCE_STYLES[session.kind]}
         title={t(`plan.baseline.title.${baseline.source}`)}
         subtitle={joinFacts([evidence, formatDay(getCalendarDate(session.startedAt), today)])}
-        onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+        onPress={() => openSession(session.id)}
       />
     </RowCard>
   );

@@ -1,19 +1,17 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { IconTile, type IconName } from '../../../components/Icon';
+import { type IconName } from '../../../components/Icon';
+import { MessageCard } from '../../../components/MessageCard';
 import { countDays } from '../../../domain/calendar';
 import type { ActivePlan, Outlook } from '../../../domain/plan/plan';
 import { allowsFormalTest } from '../../../domain/plan/workouts';
 import { getTarget } from '../../../domain/profile';
 import type { Score } from '../../../domain/score';
 import { useToday } from '../../../hooks/useToday';
-import { spacing } from '../../../theme/tokens';
 import { TargetChart } from './TargetChart';
 import { usePlanText } from './usePlanText';
 
@@ -31,10 +29,10 @@ const ICONS: Record<Outlook['status'] | Exclude<ActivePlan['phase'], 'training'>
 function describeOutlook(
   plan: ActivePlan,
   t: TFunction,
-  formatTarget: (score: Score) => string,
+  formatScore: (score: Score) => string,
 ): { title: string; message: string } {
   const { outlook, baseline } = plan;
-  const goal = formatTarget(getTarget(plan.goal));
+  const goal = formatScore(getTarget(plan.goal));
   switch (outlook.status) {
     case 'needsBaseline': {
       const source = allowsFormalTest(plan.goal, plan.protocol) ? 'test' : 'run';
@@ -56,14 +54,14 @@ function describeOutlook(
     case 'outOfReach':
       return {
         title: t('plan.outlook.outOfReach.title', {
-          finalTarget: formatTarget(outlook.finalTarget),
+          finalTarget: formatScore(outlook.finalTarget),
         }),
         message: t('plan.outlook.outOfReach.message', { goal, count: outlook.extraWeekCount }),
       };
     case 'beyondPlan':
       return {
         title: t('plan.outlook.beyondPlan.title', {
-          finalTarget: formatTarget(outlook.finalTarget),
+          finalTarget: formatScore(outlook.finalTarget),
         }),
         message: t('plan.outlook.beyondPlan.message', { goal }),
       };
@@ -79,13 +77,14 @@ interface OutlookCardProps {
 export function OutlookCard({ plan, onEditDate }: OutlookCardProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatTarget } = usePlanText(plan);
+  const { formatScore } = usePlanText(plan);
   const { phase, outlook, goal, currentWeek } = plan;
 
   if (phase !== 'training') {
     const dayCount = countDays(today, currentWeek.endDate);
     return (
       <MessageCard
+        titleVariant="title"
         icon={ICONS[phase]}
         title={t(`plan.phase.${phase}.title`, { dayCount })}
         message={t(`plan.phase.${phase}.message`)}
@@ -93,8 +92,8 @@ export function OutlookCard({ plan, onEditDate }: OutlookCardProps): ReactElemen
         {phase === 'finalWeek' && outlook.status === 'outOfReach' && (
           <AppText color="textSecondary">
             {t('plan.phase.finalWeek.belowGoal', {
-              finalTarget: formatTarget(outlook.finalTarget),
-              goal: formatTarget(getTarget(goal)),
+              finalTarget: formatScore(outlook.finalTarget),
+              goal: formatScore(getTarget(goal)),
             })}
           </AppText>
         )}
@@ -105,7 +104,11 @@ export function OutlookCard({ plan, onEditDate }: OutlookCardProps): ReactElemen
   const isUndated = goal.dueDate === null;
   const isRising = outlook.status !== 'needsBaseline' && outlook.status !== 'maintaining';
   return (
-    <MessageCard icon={ICONS[outlook.status]} {...describeOutlook(plan, t, formatTarget)}>
+    <MessageCard
+      titleVariant="title"
+      icon={ICONS[outlook.status]}
+      {...describeOutlook(plan, t, formatScore)}
+    >
       {isRising && <TargetChart plan={plan} />}
       {(isUndated || outlook.status === 'outOfReach') && (
         <Button
@@ -118,30 +121,3 @@ export function OutlookCard({ plan, onEditDate }: OutlookCardProps): ReactElemen
     </MessageCard>
   );
 }
-
-interface MessageCardProps {
-  icon: IconName;
-  title: string;
-  message: string;
-  children: ReactNode;
-}
-
-function MessageCard({ icon, title, message, children }: MessageCardProps): ReactElement {
-  return (
-    <Card>
-      <View style={styles.header}>
-        <IconTile name={icon} tone="neutral" />
-        <AppText variant="title" role="heading" style={styles.title}>
-          {title}
-        </AppText>
-      </View>
-      <AppText color="textSecondary">{message}</AppText>
-      {children}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-});

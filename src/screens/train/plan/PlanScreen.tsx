@@ -84,7 +84,7 @@ function PlanContent({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { currentWeekTitle, formatTarget } = usePlanText(plan);
+  const { currentWeekTitle, formatScore } = usePlanText(plan);
   const startPrescription = useStartPrescription();
   const { goal, currentWeek, futureWeeks, pastWeeks, nextWorkout } = plan;
   const unlistedWeekCount = currentWeek.remainingWeekCount - futureWeeks.length;
@@ -101,7 +101,7 @@ function PlanContent({
         variant="heading"
         title={currentWeekTitle}
         subtitle={joinFacts([
-          t('plan.suggestedFor', { goal: formatTarget(getTarget(goal)) }),
+          t('plan.suggestedFor', { goal: formatScore(getTarget(goal)) }),
           goal.dueDate && t('plan.dueDate', { date: formatDate(goal.dueDate) }),
         ])}
       />

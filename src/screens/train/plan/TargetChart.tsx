@@ -20,7 +20,7 @@ const BAR_WIDTH_RATIO = 0.72;
 export function TargetChart({ plan }: { plan: ActivePlan }): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const { formatTarget } = usePlanText(plan);
+  const { formatScore } = usePlanText(plan);
   const { goal, protocol, pastWeeks, currentWeek, futureWeeks } = plan;
   const bars = [...pastWeeks.slice(-MAX_PAST_BAR_COUNT), currentWeek, ...futureWeeks]
     .flatMap(({ number, target }) =>
@@ -33,15 +33,15 @@ export function TargetChart({ plan }: { plan: ActivePlan }): ReactElement | null
 
   // Three-digit week numbers are wider than a bar on a 320-point screen.
   const labelledBars = bars.filter(({ number }) => number < 100 || number % 2 === 0);
-  const goalText = formatTarget(getTarget(goal));
+  const goalText = formatScore(getTarget(goal));
   const goalShuttleCount = countShuttles(protocol, getTarget(goal));
   const maxShuttleCount = Math.max(goalShuttleCount, ...bars.map((bar) => bar.shuttleCount));
   return (
     <View>
       <Chart
         label={t('plan.chart.label', {
-          first: formatTarget(firstBar.target),
-          last: formatTarget(lastBar.target),
+          first: formatScore(firstBar.target),
+          last: formatScore(lastBar.target),
           goal: goalText,
         })}
         height={132}
@@ -52,10 +52,10 @@ export function TargetChart({ plan }: { plan: ActivePlan }): ReactElement | null
         yAxis={{ domain: [0, maxShuttleCount], ticks: [] }}
         reference={{ value: goalShuttleCount, label: t('plan.chart.goal', { goal: goalText }) }}
       >
-        {(project) =>
+        {(projectPoint) =>
           bars.map(({ number, shuttleCount }) => {
-            const topLeft = project({ x: number - BAR_WIDTH_RATIO / 2, y: shuttleCount });
-            const bottomRight = project({ x: number + BAR_WIDTH_RATIO / 2, y: 0 });
+            const topLeft = projectPoint({ x: number - BAR_WIDTH_RATIO / 2, y: shuttleCount });
+            const bottomRight = projectPoint({ x: number + BAR_WIDTH_RATIO / 2, y: 0 });
             return (
               <Rect
                 key={number}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { SegmentedProgressBar } from '../../../components/SegmentedProgressBar';
 import type { PlanWeek } from '../../../domain/plan/plan';
-import { radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
 
 export function countWorkouts({ workouts }: PlanWeek): { doneCount: number; workoutCount: number } {
@@ -10,26 +9,12 @@ export function countWorkouts({ workouts }: PlanWeek): { doneCount: number; work
   return { doneCount, workoutCount: workouts.length };
 }
 
-/** One segment per workout. Decorative: the text beside it states the count. */
+/** One segment per workout. */
 export function WeekProgress({ week }: { week: PlanWeek }): ReactElement {
   const colors = useColors();
   const { doneCount } = countWorkouts(week);
+  const segments = week.workouts.map((_, index) => ({ filledRatio: doneCount - index, height: 6 }));
   return (
-    <View aria-hidden style={styles.track}>
-      {week.workouts.map((_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.segment,
-            { backgroundColor: index < doneCount ? colors.run : colors.border },
-          ]}
-        />
-      ))}
-    </View>
+    <SegmentedProgressBar segments={segments} fillColor={colors.run} trackColor={colors.border} />
   );
 }
-
-const styles = StyleSheet.create({
-  track: { flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: 6, borderRadius: radius.pill },
-});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +10,9 @@ import type { ActivePlan, PlanWeek } from '../../../domain/plan/plan';
 import type { WorkoutType } from '../../../domain/plan/workouts';
 import type { Session } from '../../../domain/session';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
-import type { RootNavigation } from '../../../navigation/routes';
 import { usePlanText } from './usePlanText';
 import { WorkoutSheet } from './WorkoutSheet';
 import { WORKOUT_STYLES } from './workoutStyles';
@@ -27,7 +26,7 @@ function SessionRow({
   type: WorkoutType | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
+  const openSession = useOpenSession();
   const { formatDay } = useFormatter();
   const today = useToday();
   return (
@@ -40,7 +39,7 @@ function SessionRow({
         session.device === 'watch' && t('common.device.watch'),
       ])}
       accessory={<Icon name="checkmark-circle" size={26} color="run" />}
-      onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+      onPress={() => openSession(session.id)}
     />
   );
 }

@@ -10,7 +10,7 @@ interface PlanText {
   /** "Week 2 of 6", or "Final week". */
   currentWeekTitle: string;
   /** Formats `score` in the goal's notation. */
-  formatTarget(score: Score): string;
+  formatScore(score: Score): string;
   /** Null in the week of the due date, where a target would read as the aim for the test itself. */
   formatWeekTarget(week: PlanWeek): string | null;
   formatDateRange(week: PlanWeek): string;
@@ -21,15 +21,15 @@ interface PlanText {
 export function usePlanText({ goal, protocol, currentWeek, weekCount }: ActivePlan): PlanText {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const formatTarget = (score: Score): string =>
+  const formatScore = (score: Score): string =>
     formatter.formatScore(protocol, score, goal.notation).text;
   return {
     currentWeekTitle: currentWeek.endsOnDueDate
       ? t('plan.finalWeek')
       : t('plan.weekOf', { number: currentWeek.number, weekCount }),
-    formatTarget,
+    formatScore,
     formatWeekTarget: ({ target, endsOnDueDate }) =>
-      target && !endsOnDueDate ? formatTarget(target) : null,
+      target && !endsOnDueDate ? formatScore(target) : null,
     formatDateRange: ({ startDate, endDate }) =>
       t('plan.dateRange', {
         start: formatter.formatShortDate(startDate),

@@ -12,7 +12,6 @@ import { TextField } from '../../../components/TextField';
 import { MAX_PRACTICE_NAME_LENGTH } from '../../../domain/practice';
 import { createPracticeFormSchema, type PracticeFormInput } from '../../../domain/practiceForm';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormExit } from '../../../hooks/useFormExit';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { useServices } from '../../../hooks/useServices';
@@ -32,8 +31,7 @@ export function PracticeBuilderScreen({
 }: RootScreenProps<'PracticeBuilder'>): ReactElement {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
-  const confirm = useConfirm();
-  const { runWrite, isWriting } = useWriteAction();
+  const { runWrite, confirmAndDelete, isWriting } = useWriteAction();
   const { practiceId, profileId } = route.params ?? {};
   const practice = useAppStore('userData', ({ practices }) =>
     practices.find(({ id }) => id === practiceId),
@@ -64,7 +62,7 @@ export function PracticeBuilderScreen({
     }
   }
 
-  const submit = handleSubmit(async (fields) => {
+  const submitPractice = handleSubmit(async (fields) => {
     await savePractice({
       ...fields,
       id: practice?.id ?? createId(),
@@ -74,16 +72,7 @@ export function PracticeBuilderScreen({
     finishForm();
   });
 
-  async function confirmAndDelete(id: string): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('practice.deleteTitle'),
-      message: t('practice.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    if (!isConfirmed) return;
-    await deletePractice(id);
-    finishForm();
-  }
+  const deleteQuestion = { title: t('practice.deleteTitle'), message: t('practice.deleteMessage') };
 
   function describeNameError(message: string | undefined): string {
     return message === 'nameMissing'
@@ -94,7 +83,11 @@ export function PracticeBuilderScreen({
   return (
     <Screen
       footer={
-        <Button label={t('practice.save')} isBusy={isWriting} onPress={() => runWrite(submit)} />
+        <Button
+          label={t('practice.save')}
+          isBusy={isWriting}
+          onPress={() => runWrite(submitPractice)}
+        />
       }
     >
       <Card>
@@ -137,7 +130,9 @@ export function PracticeBuilderScreen({
           label={t('practice.delete')}
           icon="trash-outline"
           variant="plain"
-          onPress={() => runWrite(() => confirmAndDelete(practiceId))}
+          onPress={() =>
+            confirmAndDelete(deleteQuestion, () => deletePractice(practiceId).then(finishForm))
+          }
         />
       )}
     </Screen>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
 import { createRhythmSchedule } from '../../../domain/beep/schedule';
 import { formatDuration } from '../../../domain/duration';
 import { countPlannedPhases, getPhase, getPlannedDurationS } from '../../../domain/run/phases';
@@ -50,15 +49,14 @@ export function WorkoutPreview({ workout }: { workout: PracticeWorkout | null })
 
   const { timing, note } = getDetails(workout);
   return (
-    <Card>
-      <Row isSpread>
-        <AppText variant="headline" role="heading">
-          {t('practice.preview.title')}
-        </AppText>
+    <Card
+      title={t('practice.preview.title')}
+      accessory={
         <AppText variant="label" color="textSecondary">
           {formatDuration(getPlannedDurationS(timing))}
         </AppText>
-      </Row>
+      }
+    >
       <PhaseBars timing={timing} tone={workout.mode === 'beepRhythm' ? 'rhythm' : 'run'} />
       <AppText color="textSecondary">{`${describeWorkout(workout, t, formatter)}. ${note}`}</AppText>
     </Card>

@@ -4,7 +4,6 @@ import { getSessionExactness } from '../../../domain/goal';
 import type { Practice } from '../../../domain/practice';
 import type { PracticeFormContext, PracticeFormInput } from '../../../domain/practiceForm';
 import { createPrefilledWorkout, REPEAT_DEFAULTS } from '../../../domain/prefill';
-import { getTarget } from '../../../domain/profile';
 import { convertSpeedFromKmh } from '../../../domain/units';
 import type { PracticeWorkout } from '../../../domain/workout';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -27,7 +26,7 @@ export function usePracticeDefaults(
   profileId: string | undefined,
 ): PracticeDefaults {
   const { t } = useTranslation();
-  const { formatInput, formatScore, units } = useFormatter();
+  const { formatInput, formatTarget, units } = useFormatter();
   const activeGoal = useAppStore('userData', (state) => state.activeGoal);
   const requirement =
     findProfileRequirement(practice?.sourceProfileId ?? profileId) ??
@@ -58,7 +57,7 @@ export function usePracticeDefaults(
 
   const initialWorkout =
     practice?.workout ?? createPrefilledWorkout(requirement, protocol, 'steady');
-  const score = formatScore(protocol, getTarget(requirement), requirement.notation).text;
+  const score = formatTarget(requirement).text;
   const title = practice ? undefined : requirement.source?.title;
   return {
     context: {

@@ -11,7 +11,8 @@ import type { GpsStatus } from '../../../stores/run/gpsMonitor';
 import { TONES } from '../../../theme/colors';
 import { radius, spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
-import { GPS_STYLES, useGpsAction } from './gpsPresentation';
+import { GPS_STYLES } from './gpsStyles';
+import { useGpsAction } from './useGpsAction';
 
 /** The GPS status before a run. Before the first permission prompt, it explains the request. */
 export function GpsStatusCard({ status }: { status: GpsStatus }): ReactElement {

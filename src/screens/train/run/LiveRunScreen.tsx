@@ -17,10 +17,11 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { Quantity } from '../../../i18n/quantityFormatter';
 import { FigureCard } from './FigureCard';
-import { GPS_STYLES, useGpsAction } from './gpsPresentation';
+import { GPS_STYLES } from './gpsStyles';
 import { PaceCard } from './PaceCard';
 import { PhaseCard } from './PhaseCard';
 import { RunControls } from './RunControls';
+import { useGpsAction } from './useGpsAction';
 
 export function LiveRunScreen(): ReactElement {
   const { t } = useTranslation();

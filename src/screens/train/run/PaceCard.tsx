@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { PaceGauge } from '../../../components/PaceGauge';
 import { Row } from '../../../components/Row';
 import { findPhase } from '../../../domain/run/phases';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
-import { GPS_STYLES } from './gpsPresentation';
-import { PaceGauge } from './PaceGauge';
+import { GPS_STYLES } from './gpsStyles';
 
 /** The current pace against the target, or else the average. A time-only run shows only its target. */
 export function PaceCard(): ReactElement | null {

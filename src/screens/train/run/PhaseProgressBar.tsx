@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SegmentedProgressBar } from '../../../components/SegmentedProgressBar';
 import { countPlannedPhases, getPhase } from '../../../domain/run/phases';
 import type { RunWorkout } from '../../../domain/workout';
 import { spacing } from '../../../theme/tokens';
@@ -8,6 +9,8 @@ import { useColors } from '../../../theme/useColors';
 
 /** With more phases than this, only the work phases fit. */
 const MAX_SEGMENT_COUNT = 23;
+/** 16% opacity, so that the track shows on the tint of every phase. */
+const TRACK_ALPHA_HEX = '29';
 
 /** One segment per planned phase: thick for work and thin for recovery. */
 export function PhaseProgressBar(props: {
@@ -15,35 +18,27 @@ export function PhaseProgressBar(props: {
   activeS: number;
 }): ReactElement | null {
   const { workout, activeS } = props;
-  const count = countPlannedPhases(workout);
-  if (count === 0) return null;
-  const isCrowded = count > MAX_SEGMENT_COUNT;
+  const colors = useColors();
+  const phaseCount = countPlannedPhases(workout);
+  if (phaseCount === 0) return null;
+
+  const isCrowded = phaseCount > MAX_SEGMENT_COUNT;
+  const segments = Array.from({ length: phaseCount }, (_, index) => getPhase(workout, index))
+    .filter(({ type }) => type === 'work' || !isCrowded)
+    .map(({ type, startS, endS }) => ({
+      filledRatio: (activeS - startS) / (endS - startS),
+      height: type === 'work' ? 14 : 6,
+    }));
   return (
-    <View aria-hidden style={[styles.bar, { gap: isCrowded ? 2 : 3 }]}>
-      {Array.from({ length: count }, (_, index) => {
-        const { type, startS, endS } = getPhase(workout, index);
-        if (isCrowded && type !== 'work') return null;
-        const progress = Math.min(1, Math.max(0, (activeS - startS) / (endS - startS)));
-        return <Segment key={index} isWork={type === 'work'} progress={progress} />;
-      })}
+    <View style={styles.bar}>
+      <SegmentedProgressBar
+        segments={segments}
+        gap={isCrowded ? 2 : 3}
+        fillColor={colors.run}
+        trackColor={`${colors.text}${TRACK_ALPHA_HEX}`}
+      />
     </View>
   );
 }
 
-const Segment = memo(function Segment(props: { isWork: boolean; progress: number }): ReactElement {
-  const colors = useColors();
-  return (
-    <View style={[styles.segment, props.isWork ? styles.work : styles.recovery]}>
-      <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor: colors.text }]} />
-      <View style={{ width: `${props.progress * 100}%`, backgroundColor: colors.run }} />
-    </View>
-  );
-});
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
-  segment: { flex: 1, flexDirection: 'row', borderRadius: 5, overflow: 'hidden' },
-  work: { height: 14 },
-  recovery: { height: 6 },
-  track: { opacity: 0.16 },
-});
+const styles = StyleSheet.create({ bar: { marginBottom: spacing.xs } });

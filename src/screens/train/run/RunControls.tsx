@@ -10,7 +10,7 @@ import { spacing } from '../../../theme/tokens';
 
 export function RunControls(): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isCountdown = useAppStore('run', (state) => state.countdownS > 0);
   const isPaused = useAppStore('run', (state) => state.isPaused);
   const isSaving = useAppStore('recording', (state) => state.phase.status === 'saving');
@@ -20,7 +20,7 @@ export function RunControls(): ReactElement {
 
   // The run goes on behind the question, so that an accidental tap costs nothing.
   async function confirmAndStop(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: t('run.live.stopTitle'),
       message: t('run.live.stopMessage'),
       confirmLabel: t('run.live.stopConfirm'),

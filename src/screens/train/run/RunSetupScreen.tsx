@@ -13,8 +13,8 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { GpsStatus } from '../../../stores/run/gpsMonitor';
-import { GPS_STYLES } from './gpsPresentation';
 import { GpsStatusCard } from './GpsStatusCard';
+import { GPS_STYLES } from './gpsStyles';
 import { WorkoutChoice } from './WorkoutChoice';
 
 const OPEN_RUN_REQUEST: SessionRequest<RunWorkout> = {
@@ -35,18 +35,20 @@ export function RunSetupScreen({ navigation, route }: RootScreenProps<'RunSetup'
   const startRun = useAppStore('run', (state) => state.startRun);
   useScreenTitle(t('common.activity.run'));
 
-  const start = useCallback(() => {
+  const openLiveRun = useCallback(() => {
     startRun(request);
     navigation.replace('LiveRun');
   }, [navigation, request, startRun]);
 
   useEffect(() => (isFocused ? previewGps() : undefined), [isFocused, previewGps]);
   useEffect(() => {
-    if (isRequested && isFocused && gpsStatus === 'good') start();
-  }, [isRequested, isFocused, gpsStatus, start]);
+    if (isRequested && isFocused && gpsStatus === 'good') openLiveRun();
+  }, [isRequested, isFocused, gpsStatus, openLiveRun]);
 
   return (
-    <Screen footer={<StartControls status={gpsStatus} isAutomatic={isRequested} onStart={start} />}>
+    <Screen
+      footer={<StartControls status={gpsStatus} isAutomatic={isRequested} onStart={openLiveRun} />}
+    >
       <GpsStatusCard status={gpsStatus} />
       <GroupLabel title={t('run.setup.workout')} />
       <WorkoutChoice

@@ -34,7 +34,7 @@ export function WorkoutChoice({ workout, onChange }: WorkoutChoiceProps): ReactE
   const formatter = useFormatter();
   const goal = useAppStore('userData', (state) => state.activeGoal);
 
-  function describe(option: RunWorkout): string {
+  function describeOption(option: RunWorkout): string {
     if (option.mode === 'open') return t('run.setup.openDescription');
     const description = describeWorkout(option, t, formatter);
     if (option.mode === 'steady') return description;
@@ -47,7 +47,7 @@ export function WorkoutChoice({ workout, onChange }: WorkoutChoiceProps): ReactE
     const title = t(`run.title.${workout.mode}`);
     return (
       <RowCard>
-        <ListRow title={title} subtitle={describe(workout)} {...EVIDENCE_STYLES.run} />
+        <ListRow title={title} subtitle={describeOption(workout)} {...EVIDENCE_STYLES.run} />
       </RowCard>
     );
   }
@@ -57,7 +57,7 @@ export function WorkoutChoice({ workout, onChange }: WorkoutChoiceProps): ReactE
       options={workouts.map((option) => ({
         value: option.mode,
         label: t(`run.title.${option.mode}`),
-        description: describe(option),
+        description: describeOption(option),
       }))}
       value={workout.mode}
       onChange={(mode) => onChange(workouts.find((option) => option.mode === mode) ?? workout)}

@@ -85,18 +85,18 @@ export function PaceChart(props: { run: RunSession; samples: TrackSample[] }): R
         // The line would run through a label, so the legend names the target.
         reference={targetKmh === null ? null : { value: getPaceS(targetKmh), label: '' }}
       >
-        {(project) => (
+        {(projectPoint) => (
           <>
             {workSpans.map(({ startS, endS }) => {
-              const start = project({ x: startS, y: fastestS });
-              const end = project({ x: endS, y: slowestS });
+              const start = projectPoint({ x: startS, y: fastestS });
+              const end = projectPoint({ x: endS, y: slowestS });
               const size = { width: end.x - start.x, height: end.y - start.y };
               return (
                 <Rect key={startS} {...start} {...size} fill={colors.run} opacity={WORK_OPACITY} />
               );
             })}
             <Path
-              d={createLinePath(points.map(project))}
+              d={createLinePath(points.map(projectPoint))}
               fill="none"
               stroke={colors.run}
               strokeWidth={2.5}

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
-import { Row } from '../../../../components/Row';
 
 interface SummaryCardProps {
   title: string;
@@ -13,13 +12,7 @@ interface SummaryCardProps {
 
 export function SummaryCard({ title, caption, children }: SummaryCardProps): ReactElement {
   return (
-    <Card>
-      <Row isSpread>
-        <AppText variant="headline" role="heading">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{caption}</AppText>
-      </Row>
+    <Card title={title} accessory={<AppText color="textSecondary">{caption}</AppText>}>
       {children}
     </Card>
   );

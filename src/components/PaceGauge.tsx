@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { comparePace, ON_PACE_TOLERANCE, type PaceVerdict } from '../../../domain/run/pace';
-import { useReduceMotion } from '../../../hooks/useReduceMotion';
-import { radius, spacing } from '../../../theme/tokens';
-import { useColors } from '../../../theme/useColors';
+import { AppText } from './AppText';
+import { comparePace, ON_PACE_TOLERANCE, type PaceVerdict } from '../domain/run/pace';
+import { useReduceMotion } from '../hooks/useReduceMotion';
+import { radius, spacing } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
 
 /** The difference from the target, as a ratio, at each end of the gauge. */
 const GAUGE_RANGE = 0.15;

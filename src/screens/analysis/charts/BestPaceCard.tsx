@@ -10,9 +10,9 @@ import type { EligibleRun } from '../../../domain/estimate';
 import { calculatePaceS } from '../../../domain/units';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useToday } from '../../../hooks/useToday';
 import { getReadinessSpeedKmh, PaceComparison } from '../estimate/PaceComparison';
-import { useOpenSession } from '../useOpenSession';
 import { Series } from './Series';
 import { createTimeAxis } from './timeAxis';
 
@@ -21,7 +21,7 @@ const PACE_PADDING_S = 5;
 /** A slower run is drawn at this speed, so that standing still cannot flatten the chart. */
 const MIN_PLOTTED_SPEED_KMH = 3;
 
-interface PaceCardProps {
+interface BestPaceCardProps {
   /** Newest first. */
   runs: readonly EligibleRun[];
   /** False beside an estimate card that already compares the two paces. */
@@ -30,14 +30,18 @@ interface PaceCardProps {
 }
 
 /** The best six-minute pace of each eligible run, against the readiness pace. */
-export function PaceCard({ runs, hasComparison = true, footer }: PaceCardProps): ReactElement {
+export function BestPaceCard({
+  runs,
+  hasComparison = true,
+  footer,
+}: BestPaceCardProps): ReactElement {
   const { t } = useTranslation();
   const result = useAppStore('estimate', (state) => state.result);
   return (
     <Card title={t('analysis.pace.title')}>
       {hasComparison && result && <PaceComparison goal={result.goal} basis={result.basis} />}
       {runs.length > 0 ? (
-        <PaceChart runs={runs} />
+        <BestPaceChart runs={runs} />
       ) : (
         <AppText color="textSecondary">{t('analysis.estimate.noEligibleRun.message')}</AppText>
       )}
@@ -46,7 +50,7 @@ export function PaceCard({ runs, hasComparison = true, footer }: PaceCardProps):
   );
 }
 
-function PaceChart({ runs }: Pick<PaceCardProps, 'runs'>): ReactElement {
+function BestPaceChart({ runs }: Pick<BestPaceCardProps, 'runs'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
@@ -91,7 +95,7 @@ function PaceChart({ runs }: Pick<PaceCardProps, 'runs'>): ReactElement {
       targets={targets}
       onPressTarget={openSession}
     >
-      {(project) => <Series kind="pace" points={targets.map(project)} />}
+      {(projectPoint) => <Series kind="pace" points={targets.map(projectPoint)} />}
     </Chart>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CalibrationPoint } from '../../domain/calibration';
-import { getCalibratedRange } from '../../domain/guide/guideStatus';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { CalibrationPoint } from '../domain/calibration';
+import { getCalibratedRange } from '../domain/guide/guideStatus';
+import { useFormatter } from './useFormatter';
 
 interface GuideText {
   /** "172 steps/min" */

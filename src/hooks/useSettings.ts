@@ -1,6 +1,6 @@
-import type { Settings } from '../../domain/settings';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useWriteAction } from '../../hooks/useWriteAction';
+import type { Settings } from '../domain/settings';
+import { useAppStore } from './useAppStore';
+import { useWriteAction } from './useWriteAction';
 
 interface SettingsEditor {
   settings: Settings;
