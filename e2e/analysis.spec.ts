@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { buildRhythm, buildRun, buildTest } from '../dev/sample/records';
-import { getDaysAgoMs, storeSessions } from './support/analysis';
-import { getControl, getText, openApp, openTab, press } from './support/app';
+import { getDaysAgoMs } from './support/analysis';
+import { getControl, getText, openApp, openTab, pressControl } from './support/app';
+import { storeSessions } from './support/records';
 import { runAtSpeed, startOpenRun, stopRun } from './support/run';
 
 const FIREFIGHTER = { goal: 'gb-scottish-fire' };
@@ -11,7 +12,7 @@ async function recordRun(page: Page, speedKmh: number, durationS: number) {
   await startOpenRun(page);
   await runAtSpeed(page, speedKmh, durationS);
   await stopRun(page);
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
 }
 
 test('a fresh install shows "No sessions yet" and no demo data', async ({ page }) => {
@@ -38,10 +39,10 @@ test('two eligible runs give a low-confidence estimate, and deleting one recompu
   await expect(getText(page, 'Low confidence')).toBeVisible();
   await expect(getText(page, /^From 2 runs;.*Only a real test shows where you/)).toBeVisible();
 
-  await press(page, 'The 2 runs behind this');
-  await press(page, /min\/km · Best$/);
-  await press(page, 'Delete session');
-  await press(page, 'Delete');
+  await pressControl(page, 'The 2 runs behind this');
+  await pressControl(page, /min\/km · Best$/);
+  await pressControl(page, 'Delete session');
+  await pressControl(page, 'Delete');
 
   await expect(getText(page, 'About level 4')).toBeVisible();
   await expect(getText(page, /^From 1 run;/)).toBeVisible();
@@ -52,10 +53,10 @@ test('a direct test is listed under Tests and not under Estimates', async ({ pag
   await storeSessions(page, [buildTest()]);
   await openTab(page, 'Analysis');
 
-  await press(page, 'Tests');
+  await pressControl(page, 'Tests');
   await expect(getControl(page, /^Direct test · 7\.3 · /)).toBeVisible();
 
-  await press(page, 'Estimates');
+  await pressControl(page, 'Estimates');
   await expect(getText(page, 'No estimate yet')).toBeVisible();
   await expect(getControl(page, /^Direct test · /)).toHaveCount(0);
 });

@@ -6,7 +6,8 @@ import {
   getText,
   openApp,
   openTab,
-  press,
+  pressControl,
+  pressInDialog,
   restartApp,
 } from './support/app';
 import {
@@ -39,14 +40,14 @@ test('a newcomer sets 8.8, stops a test at 7.3, and finds it after a restart', a
   test.slow();
   await openApp(page);
   await openProfile(page, 'scottish fire');
-  await press(page, 'Set as goal');
-  await press(page, 'Save goal');
-  await press(page, /^Formal Test · /);
+  await pressControl(page, 'Set as goal');
+  await pressControl(page, 'Save goal');
+  await pressControl(page, /^Formal Test · /);
   await startAndPlayTo(page, TEST_START_LABEL, AFTER_7_3_S);
 
-  await press(page, 'Stopped');
+  await pressControl(page, 'Stopped');
   await expect(getText(page, '15 shuttles to your goal')).toBeVisible();
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
   await restartApp(page);
   await openTab(page, 'Analysis');
 
@@ -57,15 +58,15 @@ test('a test stopped at 7.3 is a direct test in Analysis, and no estimate', asyn
   test.slow();
   await openApp(page, FIRE_GOAL);
   await playTestTo(page, AFTER_7_3_S);
-  await press(page, 'Stopped');
-  await press(page, 'Done');
+  await pressControl(page, 'Stopped');
+  await pressControl(page, 'Done');
   await openTab(page, 'Analysis');
   const testRow = getControl(page, /^Direct test · 7\.3 · /);
 
-  await press(page, 'Tests');
+  await pressControl(page, 'Tests');
   await expect(testRow).toBeVisible();
 
-  await press(page, 'Estimates');
+  await pressControl(page, 'Estimates');
   await expect(testRow).toBeHidden();
   expect(
     await page.evaluate(() =>
@@ -81,7 +82,7 @@ test('a killed test can be saved at its last completed shuttle', async ({ page }
   await playTestTo(page, 30);
 
   await restartApp(page);
-  await press(page, 'Save partial');
+  await pressControl(page, 'Save partial');
 
   await expect(getText(page, 'Partial test')).toBeVisible();
   await expect(getControl(page, /^1\.3 · Level 1, shuttle 3/)).toBeVisible();
@@ -92,10 +93,10 @@ test('an interrupted test that is resumed is saved as practice', async ({ page }
   await playTestTo(page, 20);
   await interruptAudio(page);
 
-  await press(page, 'Resume as practice');
-  await press(page, 'Stop');
-  await page.getByTestId('dialog').getByLabel('Stop', { exact: true }).click();
-  await press(page, 'Done');
+  await pressControl(page, 'Resume as practice');
+  await pressControl(page, 'Stop');
+  await pressInDialog(page, 'Stop');
+  await pressControl(page, 'Done');
   await openTab(page, 'Analysis');
 
   await expect(getControl(page, /^Beep Rhythm · .*Practice, not a result/)).toBeVisible();
@@ -128,7 +129,7 @@ test('the real player plays the two beeps of the sound check in turn', async ({ 
   await openApp(page, { ...FIRE_GOAL, time: 'real' });
   await openTestSetup(page);
 
-  await press(page, /^Sound check/);
+  await pressControl(page, /^Sound check/);
 
   await expect.poll(() => page.evaluate('playedElements.length')).toBe(2);
 });
@@ -137,14 +138,14 @@ test('the real player sounds a test in real time, and is released after it', asy
   await recordPlayedElements(page);
   await openApp(page, { ...FIRE_GOAL, time: 'real' });
   await openTestSetup(page);
-  await press(page, TEST_START_LABEL);
+  await pressControl(page, TEST_START_LABEL);
 
   await expect(getText(page, 'Completed 1.1')).toBeVisible({ timeout: 30_000 });
   const { duration, paused, volume } = await page.evaluate(() => {
     const { duration, paused, volume } = globalThis.playedElements[0];
     return { duration, paused, volume };
   });
-  await press(page, 'Stopped');
+  await pressControl(page, 'Stopped');
 
   expect({ paused, volume }).toEqual({ paused: false, volume: 1 });
   expect(duration).toBeCloseTo(5 + 1321.15 + 1.5, 2);
@@ -156,7 +157,7 @@ test('the real player loops a practice through all its repeats', async ({ page }
   await openApp(page, { ...FIRE_GOAL, time: 'real' });
   await saveRhythmPractice(page, { targetSpeedKmh: 14.5, workS: 10, recoveryS: 10, repeats: 2 });
 
-  await press(page, 'Start Turns');
+  await pressControl(page, 'Start Turns');
 
   await expect(getText(page, '2/2')).toBeVisible({ timeout: 90_000 });
 });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { advanceTime, getControl, getText, openApp, openTab, press } from './support/app';
+import { advanceTime, getControl, getText, openApp, openTab, pressControl } from './support/app';
+import { stopRun } from './support/run';
 import { getProfileRows, openProfile } from './support/targets';
 
 const MAX_TAP_COUNT = 6;
@@ -39,10 +40,10 @@ for (const { name, locale, searchLabel, query, controls, expectedText } of CANDI
     await openApp(page, { locale });
     await page.evaluate(`tapCount = 0; addEventListener('pointerup', () => tapCount++, true)`);
 
-    await press(page, searchLabel);
+    await pressControl(page, searchLabel);
     await page.keyboard.type(query);
     await getProfileRows(page).first().click();
-    for (const label of controls) await press(page, label);
+    for (const label of controls) await pressControl(page, label);
     await page.waitForFunction(`turnline.stores.recording.getState().phase.status === 'live'`);
     await advanceTime(page, 7000);
     await getText(page, expectedText).waitFor();
@@ -56,12 +57,11 @@ test('the app requests nothing but its own bundled files', async ({ page, baseUR
   page.context().on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
   await openApp(page, { sample: 21 });
 
-  await press(page, /^Run ·/);
-  await press(page, 'Start run');
+  await pressControl(page, /^Run ·/);
+  await pressControl(page, 'Start run');
   await advanceTime(page, 30_000);
-  await press(page, 'Stop');
-  await page.getByTestId('dialog').getByRole('button').first().click();
-  await press(page, 'Done');
+  await stopRun(page);
+  await pressControl(page, 'Done');
   for (const tab of ['Analysis', 'Settings', 'Targets']) await openTab(page, tab);
   await openProfile(page, 'scottish fire');
   await getControl(page, 'Edit goal').waitFor();

@@ -6,7 +6,7 @@ import {
   getText,
   openApp,
   openTab,
-  press,
+  pressControl,
   restartApp,
 } from './support/app';
 import {
@@ -14,7 +14,7 @@ import {
   openCalibration,
   openPracticeBuilder,
   runStage,
-  startPractice,
+  startGuidedPractice,
 } from './support/guide';
 
 /** Sample data without sessions: a goal, and a calibration from 9 to 12 km/h. */
@@ -29,18 +29,18 @@ async function countPulses(page: Page, durationMs: number) {
 async function startGuidedRun(page: Page, guide: string, speedKmh: number) {
   await openApp(page, CALIBRATED);
   await openPracticeBuilder(page);
-  await press(page, guide);
-  await startPractice(page, speedKmh);
+  await pressControl(page, guide);
+  await startGuidedPractice(page, speedKmh);
 }
 
 test('a Personal Guide calibrated at 9 to 12 km/h pauses at a target of 14', async ({ page }) => {
   await openApp(page);
   await openPracticeBuilder(page);
-  await press(page, 'Personal');
+  await pressControl(page, 'Personal');
   await measureTwoSpeeds(page);
-  await press(page, 'Save calibration');
+  await pressControl(page, 'Save calibration');
   await expect(getControl(page, 'Personal')).toBeChecked();
-  await startPractice(page, 14);
+  await startGuidedPractice(page, 14);
 
   await expect(getText(page, 'Outside calibration.')).toBeVisible();
   expect(await countPulses(page, 20_000)).toBe(0);
@@ -55,10 +55,10 @@ test('the Personal Guide pulses once per step inside the calibration', async ({ 
 test('a rising Beep Rhythm starts the pulses when it reaches the calibration', async ({ page }) => {
   await openApp(page, CALIBRATED);
   await openTab(page, 'Train');
-  await press(page, /^Beep Rhythm · /);
+  await pressControl(page, /^Beep Rhythm · /);
   await getControl(page, 'Start level').fill('1');
-  await press(page, 'Personal');
-  await press(page, 'Start practice');
+  await pressControl(page, 'Personal');
+  await pressControl(page, 'Start practice');
   await getText(page, 'Stand at the line').waitFor();
   await advanceTime(page, 10_000);
   await expect(getText(page, 'Outside calibration.')).toBeVisible();
@@ -71,15 +71,15 @@ test('a rising Beep Rhythm starts the pulses when it reaches the calibration', a
 
 test('no pulse outlives the run', async ({ page }) => {
   await startGuidedRun(page, 'Quick', 10);
-  await press(page, 'Stop');
-  await press(page, 'Stop and save');
+  await pressControl(page, 'Stop');
+  await pressControl(page, 'Stop and save');
   await getControl(page, 'Done').waitFor();
   expect(await countPulses(page, 10_000)).toBe(0);
 });
 
 test('the Quick Guide can take over outside the calibration', async ({ page }) => {
   await startGuidedRun(page, 'Personal', 14);
-  await press(page, 'Use Quick Guide');
+  await pressControl(page, 'Use Quick Guide');
   await expect(
     getControl(page, '192 steps/min · Quick Guide · approximate intended rhythm'),
   ).toBeChecked();
@@ -87,7 +87,7 @@ test('the Quick Guide can take over outside the calibration', async ({ page }) =
 
 test('the toggle on the live screen stops the pulses', async ({ page }) => {
   await startGuidedRun(page, 'Quick', 10);
-  await press(page, /^180 steps\/min · Quick Guide/);
+  await pressControl(page, /^180 steps\/min · Quick Guide/);
   expect(await countPulses(page, 10_000)).toBe(0);
 });
 
@@ -100,8 +100,8 @@ test('the guide is silent in a recovery', async ({ page }) => {
 
 test('the pocket lock ignores a tap and opens on a hold', async ({ page }) => {
   await startGuidedRun(page, 'Quick', 10);
-  await press(page, 'Pocket lock');
-  await press(page, 'Hold to unlock');
+  await pressControl(page, 'Pocket lock');
+  await pressControl(page, 'Hold to unlock');
   await expect(getText(page, 'Pocket lock is on')).toBeVisible();
 
   await page.mouse.down();
@@ -111,27 +111,27 @@ test('the pocket lock ignores a tap and opens on a hold', async ({ page }) => {
 test('feeling no test pulse disables the guide with a reason', async ({ page }) => {
   await openApp(page);
   await openPracticeBuilder(page);
-  await press(page, 'Quick');
-  await press(page, 'Play test pulses');
-  await press(page, 'I felt nothing');
-  await startPractice(page, 10);
+  await pressControl(page, 'Quick');
+  await pressControl(page, 'Play test pulses');
+  await pressControl(page, 'I felt nothing');
+  await startGuidedPractice(page, 10);
   await expect(getControl(page, /^Haptic guide unavailable · You felt no test/)).toBeDisabled();
 });
 
 test('a calibration counted by hand survives a restart', async ({ page }) => {
   await openApp(page, { pedometer: 'denied' });
   await openCalibration(page);
-  await press(page, 'Remove the last');
-  await press(page, 'Continue');
+  await pressControl(page, 'Remove the last');
+  await pressControl(page, 'Continue');
   for (const [speedKmh, stepCount] of [
     [8, 78],
     [10, 83],
   ]) {
     await runStage(page, speedKmh);
     await getControl(page, 'Steps in 30 seconds').fill(String(stepCount));
-    await press(page, 'Use this count');
+    await pressControl(page, 'Use this count');
   }
-  await press(page, 'Save calibration');
+  await pressControl(page, 'Save calibration');
   await getControl(page, /^Calibrate · /).waitFor();
 
   await restartApp(page);
@@ -142,12 +142,12 @@ test('a calibration counted by hand survives a restart', async ({ page }) => {
 test('leaving midway asks first and keeps the previous calibration', async ({ page }) => {
   await openApp(page, CALIBRATED);
   await openCalibration(page);
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
   await runStage(page, 8);
-  await press(page, 'Use this count');
-  await press(page, /back$/i);
-  await press(page, 'Leave');
+  await pressControl(page, 'Use this count');
+  await pressControl(page, /back$/i);
+  await pressControl(page, 'Leave');
 
-  await press(page, /^Calibrate · /);
+  await pressControl(page, /^Calibrate · /);
   await expect(getText(page, /^Covers 9.0–12.0 km\/h/)).toBeVisible();
 });

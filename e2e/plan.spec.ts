@@ -1,9 +1,17 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { buildPlanGoal, buildTestOn } from '../dev/sample/planScenarios';
-import { getControl, getText, openApp, openTab, press, restartApp } from './support/app';
+import {
+  COUNTDOWN_MS,
+  getControl,
+  getText,
+  openApp,
+  openTab,
+  pressControl,
+  restartApp,
+} from './support/app';
 import { openPlan, seedPlan } from './support/plan';
-import { COUNTDOWN_MS, runAtSpeed, stopRun } from './support/run';
+import { runAtSpeed, stopRun } from './support/run';
 import { openProfile } from './support/targets';
 
 /** Completes a run that starts by itself once the GPS signal is good. */
@@ -11,20 +19,20 @@ async function completeRun(page: Page, speedKmh: number, durationS: number) {
   await getControl(page, 'Start anyway').waitFor();
   await runAtSpeed(page, speedKmh, durationS + 2 * (COUNTDOWN_MS / 1000));
   await stopRun(page);
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
 }
 
 test.beforeEach(({ page }) => openApp(page));
 
 test('a dated goal leads to a workout that stays ticked after a restart', async ({ page }) => {
   await openProfile(page, 'Scottish Fire');
-  await press(page, 'Set as goal');
-  await press(page, /^Test date/);
+  await pressControl(page, 'Set as goal');
+  await pressControl(page, /^Test date/);
   await getControl(page, 'Choose the test date').fill('2027-02-23');
-  await press(page, 'Save goal');
+  await pressControl(page, 'Save goal');
   await expect(getText(page, 'Week 1 of 6 · 0 of 3 done')).toBeVisible();
 
-  await press(page, /^Start next workout · Easy run/);
+  await pressControl(page, /^Start next workout · Easy run/);
   await completeRun(page, 7, 900);
   await expect(getText(page, 'Week 1 of 6 · 1 of 3 done')).toBeVisible();
 
@@ -38,8 +46,8 @@ test('the hard 6-minute run of a GENERAL goal sets the following weeks', async (
   await seedPlan(page, buildPlanGoal(55, 'es-mossos-46-26-minimum-male'), []);
   await openPlan(page);
 
-  await press(page, /^Hard 6-minute run · /);
-  await press(page, 'Start');
+  await pressControl(page, /^Hard 6-minute run · /);
+  await pressControl(page, 'Start');
   await completeRun(page, 11.5, 360);
 
   await expect(getControl(page, /^Week 2 · .* Suggested target: 4\.5 stages$/)).toBeVisible();
@@ -49,9 +57,9 @@ test('a saved workout is listed among the practices', async ({ page }) => {
   await seedPlan(page, buildPlanGoal(41), [buildTestOn(-5, 7, 3)]);
   await openPlan(page);
 
-  await press(page, /^Intervals · \d/);
-  await press(page, 'Save as practice');
-  await press(page, 'Close');
+  await pressControl(page, /^Intervals · \d/);
+  await pressControl(page, 'Save as practice');
+  await pressControl(page, 'Close');
   await openTab(page, 'Train');
 
   await expect(getControl(page, 'Start Intervals, week 1')).toBeVisible();

@@ -2,22 +2,23 @@ import { expect, test } from '@playwright/test';
 
 import {
   advanceTime,
+  COUNTDOWN_MS,
   getControl,
   getText,
   openApp,
-  press,
+  pressControl,
   restartApp,
   setFault,
 } from './support/app';
-import { COUNTDOWN_MS, openRunSetup, startOpenRun, startPractice, stopRun } from './support/run';
+import { openRunSetup, startOpenRun, startPractice, stopRun } from './support/run';
 
 test('with location denied, a run records time only and is not eligible', async ({ page }) => {
   await openApp(page, { location: 'firstUseDenied' });
   await openRunSetup(page);
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
   await expect(getText(page, 'Location is not allowed')).toBeVisible();
 
-  await press(page, 'Start with time only');
+  await pressControl(page, 'Start with time only');
   await advanceTime(page, COUNTDOWN_MS + 370_000);
   await stopRun(page);
 
@@ -47,7 +48,7 @@ test('a killed run resumes and is saved as one run', async ({ page }) => {
   await advanceTime(page, 60_000);
 
   await restartApp(page);
-  await press(page, 'Resume');
+  await pressControl(page, 'Resume');
   await getControl(page, 'Pause').waitFor();
   await advanceTime(page, 30_000);
   await stopRun(page);
@@ -61,12 +62,12 @@ test('a run survives a full disk and is saved on Retry', async ({ page }) => {
   await startOpenRun(page);
   await advanceTime(page, 30_000);
   await setFault(page, 'diskFull');
-  await press(page, 'Stop');
-  await press(page, 'Stop and save');
+  await pressControl(page, 'Stop');
+  await pressControl(page, 'Stop and save');
   await expect(getText(page, 'Not saved yet')).toBeVisible();
 
   await setFault(page, 'diskFull', false);
-  await press(page, 'Retry');
+  await pressControl(page, 'Retry');
 
   await expect(getText(page, 'Open run')).toBeVisible();
   await expect(getControl(page, '0.10 km')).toBeVisible();

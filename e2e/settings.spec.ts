@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getControl, getText, openApp, openTab, press, restartApp } from './support/app';
+import { getControl, getText, openApp, openTab, pressControl, restartApp } from './support/app';
 import { deleteAllData, exportBackup, openDataScreen, pickBackup } from './support/backup';
 
 /** Every point of a sample route has this longitude. */
@@ -19,10 +19,10 @@ function readDatabaseFiles(page: Page): Promise<string> {
 
 async function writeSupportMessage(page: Page) {
   await openTab(page, 'Settings');
-  await press(page, /^Support · /);
-  await press(page, 'Suggestion');
+  await pressControl(page, /^Support · /);
+  await pressControl(page, 'Suggestion');
   await getControl(page, 'Your message').fill('Add the Yo-Yo test.');
-  await press(page, 'Open in mail app');
+  await pressControl(page, 'Open in mail app');
 }
 
 test('imperial units apply on the other screens and after a restart', async ({ page }) => {
@@ -31,7 +31,7 @@ test('imperial units apply on the other screens and after a restart', async ({ p
   await expect(getText(page, /6 × 1:00 at 5:00 min\/km/)).toBeVisible();
 
   await openTab(page, 'Settings');
-  await press(page, 'Imperial');
+  await pressControl(page, 'Imperial');
   await openTab(page, 'Train');
   await expect(getText(page, /6 × 1:00 at 8:03 min\/mi/)).toBeVisible();
 
@@ -44,7 +44,7 @@ test('the language changes at once and lasts across a restart', async ({ page })
   await openApp(page);
   await openTab(page, 'Settings');
 
-  await press(page, 'Español');
+  await pressControl(page, 'Español');
   await expect(getText(page, 'Unidades')).toBeVisible();
 
   await restartApp(page);
@@ -82,7 +82,7 @@ test('a history survives export, delete all and restore', async ({ page }) => {
   await openTab(page, 'Settings');
   await pickBackup(page, text);
   await expect(getText(page, '12 new')).toBeVisible();
-  await press(page, 'Restore');
+  await pressControl(page, 'Restore');
   await expect(getText(page, 'Backup restored')).toBeVisible();
 
   expect(await exportBackup(page)).toBe(text);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
 
-import { getText, openApp, openTab, press, restartApp } from './support/app';
+import { getText, openApp, openTab, pressControl, restartApp } from './support/app';
 
 const OFFLINE_RUN = readFileSync('fixtures/sync/offline-run.json', 'utf8');
 
@@ -46,7 +46,7 @@ test('a record that a full disk rejected arrives with Sync now', async ({ page }
   await expect(getText(page, 'Sync failed')).toBeVisible();
 
   await page.evaluate('turnline.fakes.faults.clear()');
-  await press(page, 'Sync now');
+  await pressControl(page, 'Sync now');
 
   await expect(getText(page, 'Last synced')).toBeVisible();
   await openTab(page, 'Analysis');

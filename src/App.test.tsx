@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mountApp, press } from '../dev/testing/renderApp';
+import { mountApp, pressControl } from '../dev/testing/renderApp';
 import { createTestServices } from '../dev/testing/testServices';
 
 describe('launch', () => {
@@ -15,7 +15,7 @@ describe('launch', () => {
     await mountApp(services);
 
     services.faults.clear();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByLabelText(/^Targets, tab/)).toBeOnTheScreen();
   });
@@ -33,7 +33,7 @@ describe('launch', () => {
     const services = await createTestServices({ faults: ['databaseUnreadable'] });
     await mountApp(services);
 
-    await press('Contact Support');
+    await pressControl('Contact Support');
 
     expect(services.mail.drafts[0].subject).toBe('Turnline: Your data could not be opened');
   });

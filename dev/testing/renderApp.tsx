@@ -51,14 +51,14 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 }
 
 /** Presses the control whose accessibility label is, or matches, `label`. */
-export async function press(label: string | RegExp): Promise<void> {
+export async function pressControl(label: string | RegExp): Promise<void> {
   const [control] = await screen.findAllByLabelText(label);
   fireEvent.press(control);
   await act(flushPromises);
 }
 
 export function openTab(name: string): Promise<void> {
-  return press(new RegExp(`^${name}, tab`));
+  return pressControl(new RegExp(`^${name}, tab`));
 }
 
 export async function pressInDialog(label: string): Promise<void> {

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { buildGoal, buildRhythm, buildRun, buildTest } from '../../dev/sample/records';
 import type { Session } from '../../src/domain/session';
-import { getDaysAgoMs, storeSessions } from '../support/analysis';
-import { getText, openTab, press, setFault } from '../support/app';
+import { getDaysAgoMs } from '../support/analysis';
+import { getText, openTab, pressControl, setFault } from '../support/app';
+import { storeGoal, storeSessions } from '../support/records';
 import { defineScene } from '../support/scenes';
 
 /** A chart is drawn one layout pass after its data arrives. */
@@ -24,7 +25,7 @@ function defineAnalysisScene(name: string, scene: AnalysisScene) {
     await storeSessions(page, scene.sessions ?? []);
     await scene.arrange?.(page);
     await openTab(page, 'Analysis');
-    for (const label of scene.presses ?? []) await press(page, label);
+    for (const label of scene.presses ?? []) await pressControl(page, label);
     await page.getByRole('progressbar').last().waitFor({ state: 'hidden' });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
   });
@@ -39,7 +40,7 @@ function buildTestAt(daysAgo: number, level: number, shuttle: number, overrides 
   return buildTest({ startedAt: getDaysAgoMs(daysAgo), ...result, ...overrides });
 }
 
-const useImperialUnits = (page: Page) =>
+const setImperialUnits = (page: Page) =>
   page.evaluate(`turnline.stores.settings.getState().updateSettings({ units: 'imperial' })`);
 
 defineAnalysisScene('empty', {});
@@ -48,7 +49,7 @@ defineAnalysisScene('tests', { url: HISTORY, presses: ['Tests'] });
 defineAnalysisScene('runs', { url: HISTORY, presses: ['Runs'] });
 defineAnalysisScene('runs-imperial', {
   url: HISTORY,
-  arrange: useImperialUnits,
+  arrange: setImperialUnits,
   presses: ['Runs'],
 });
 defineAnalysisScene('rhythm', { url: HISTORY, presses: ['Rhythm'] });
@@ -80,8 +81,8 @@ defineAnalysisScene('laps', { url: { goal: 'us-fitnessgram-pacer-male-17-plus', 
 defineAnalysisScene('stages', {
   sessions: [buildRunAt(20, 11), buildRunAt(9, 12.2), buildRunAt(1, 13.4)],
   arrange: (page) =>
-    page.evaluate(
-      (goal) => globalThis.turnline.stores.userData.getState().saveGoal(goal),
+    storeGoal(
+      page,
       buildGoal('fr-legion-etrangere-male', {
         profileId: null,
         source: null,

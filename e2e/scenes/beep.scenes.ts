@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getText, openTab, press } from '../support/app';
+import { getText, openTab, pressControl, pressInDialog } from '../support/app';
 import {
   interruptAudio,
   openRhythmSetup,
@@ -28,13 +28,13 @@ async function playRisingTo(page: Page, positionS: number) {
 }
 
 async function stopTest(page: Page) {
-  await press(page, 'Stopped');
+  await pressControl(page, 'Stopped');
   await getText(page, 'Tapped Stopped late?').waitFor();
 }
 
 async function stopPractice(page: Page) {
-  await press(page, 'Stop');
-  await page.getByTestId('dialog').getByLabel('Stop', { exact: true }).click();
+  await pressControl(page, 'Stop');
+  await pressInDialog(page, 'Stop');
   await getText(page, 'Practice saved').waitFor();
 }
 
@@ -43,7 +43,7 @@ defineScene('test-setup', FIRE, openTestSetup);
 defineScene('test-setup-sound-failed', { url: { goal: 'gb-police-officer' } }, async (page) => {
   await openTestSetup(page);
   await page.evaluate('turnline.fakes.audio.isFailing = true');
-  await press(page, /^Sound check/);
+  await pressControl(page, /^Sound check/);
 });
 
 defineScene('test-countdown', { ...FIRE, ...LIVE }, (page) => playTestTo(page, -2.5));
@@ -64,7 +64,7 @@ defineScene('test-interrupted-first-shuttle', { ...FIRE, ...LIVE }, async (page)
 
 defineScene('test-empty', FIRE, async (page) => {
   await playTestTo(page, 4);
-  await press(page, 'Stopped');
+  await pressControl(page, 'Stopped');
 });
 
 defineScene('test-summary', { url: { sample: 21 } }, async (page) => {
@@ -80,15 +80,15 @@ defineScene('test-summary-laps', LAPS, async (page) => {
 defineScene('test-summary-partial', FIRE, async (page) => {
   await playTestTo(page, 100);
   await interruptAudio(page);
-  await press(page, 'Save partial');
+  await pressControl(page, 'Save partial');
   await getText(page, 'Partial test').waitFor();
 });
 
 defineScene('test-lower-result', { ...FIRE, ...LIVE }, async (page) => {
   await playTestTo(page, 100);
   await stopTest(page);
-  await press(page, /^Tapped Stopped late/);
-  await press(page, 'Back one shuttle');
+  await pressControl(page, /^Tapped Stopped late/);
+  await pressControl(page, 'Back one shuttle');
 });
 
 defineScene('rhythm-setup', FIRE, async (page) => {
@@ -105,7 +105,7 @@ defineScene('rhythm-setup-general-invalid', STAGES, async (page) => {
 defineScene('rhythm-audio-failed', { ...FIRE, ...LIVE }, async (page) => {
   await saveRhythmPractice(page);
   await page.evaluate('turnline.fakes.audio.isFailing = true');
-  await press(page, 'Start Turns');
+  await pressControl(page, 'Start Turns');
 });
 
 defineScene('rhythm-rising', { ...STAGES, ...LIVE }, (page) => playRisingTo(page, 155));
@@ -116,7 +116,7 @@ defineScene('rhythm-practice-recovery', { ...FIRE, ...LIVE }, (page) => playPrac
 
 defineScene('rhythm-paused', { ...FIRE, ...LIVE }, async (page) => {
   await playRisingTo(page, 30);
-  await press(page, 'Pause');
+  await pressControl(page, 'Pause');
 });
 
 defineScene('rhythm-interrupted', { ...FIRE, ...LIVE }, async (page) => {

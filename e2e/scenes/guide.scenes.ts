@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { advanceTime, getControl, press } from '../support/app';
-import { openCalibration, openPracticeBuilder, runStage, startPractice } from '../support/guide';
+import { advanceTime, getControl, pressControl } from '../support/app';
+import {
+  openCalibration,
+  openPracticeBuilder,
+  runStage,
+  startGuidedPractice,
+} from '../support/guide';
 import { defineScene } from '../support/scenes';
 
 const GOAL = { goal: 'gb-scottish-fire' };
@@ -9,18 +14,18 @@ const CALIBRATED = { sample: 0 };
 
 async function openFirstStage(page: Page) {
   await openCalibration(page);
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
 }
 
 async function chooseGuide(page: Page, guide: string) {
   await openPracticeBuilder(page);
-  await press(page, guide);
+  await pressControl(page, guide);
 }
 
 async function failVibrationCheck(page: Page) {
   await chooseGuide(page, 'Quick');
-  await press(page, 'Play test pulses');
-  await press(page, 'I felt nothing');
+  await pressControl(page, 'Play test pulses');
+  await pressControl(page, 'I felt nothing');
 }
 
 defineScene('calibration-speeds', { url: GOAL }, openCalibration);
@@ -29,7 +34,7 @@ defineScene('calibration-speeds-errors', { url: CALIBRATED }, async (page) => {
   await openCalibration(page);
   await getControl(page, 'Speed 2').fill('8');
   await getControl(page, 'Speed 3').fill('30');
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
 });
 
 defineScene('calibration-start', { url: GOAL }, openFirstStage);
@@ -73,32 +78,32 @@ defineScene('calibration-review', {}, async (page) => {
 defineScene('calibration-manual', { url: { pedometer: 'androidBatches' } }, async (page) => {
   await openFirstStage(page);
   await runStage(page, 8);
-  await press(page, 'Use this count');
+  await pressControl(page, 'Use this count');
 });
 
 defineScene('calibration-result', { url: GOAL }, async (page) => {
   await openFirstStage(page);
   for (const speedKmh of [8, 11, 14]) {
     await runStage(page, speedKmh);
-    await press(page, 'Use this count');
+    await pressControl(page, 'Use this count');
   }
 });
 
 defineScene('calibration-result-drop', { url: { pedometer: 'denied' } }, async (page) => {
   await openCalibration(page);
-  await press(page, 'Add a speed');
-  await press(page, 'Add a speed');
-  await press(page, 'Continue');
+  await pressControl(page, 'Add a speed');
+  await pressControl(page, 'Add a speed');
+  await pressControl(page, 'Continue');
   for (const stepCount of [78, 82, 74, 87, 89]) {
     await runStage(page, 10);
     await getControl(page, 'Steps in 30 seconds').fill(String(stepCount));
-    await press(page, 'Use this count');
+    await pressControl(page, 'Use this count');
   }
 });
 
 defineScene('guide-picker-check', { url: GOAL }, async (page) => {
   await chooseGuide(page, 'Quick');
-  await press(page, 'Play test pulses');
+  await pressControl(page, 'Play test pulses');
 });
 
 defineScene('guide-picker-outside', { url: CALIBRATED }, async (page) => {
@@ -110,27 +115,27 @@ defineScene('guide-picker-unsupported', { url: GOAL }, failVibrationCheck);
 
 defineScene('guide-live-quick', {}, async (page) => {
   await chooseGuide(page, 'Quick');
-  await startPractice(page, 12);
+  await startGuidedPractice(page, 12);
 });
 
 defineScene('guide-live-recovery', { url: CALIBRATED }, async (page) => {
   await chooseGuide(page, 'Personal');
-  await startPractice(page, 12);
+  await startGuidedPractice(page, 12);
   await advanceTime(page, 60_000);
 });
 
 defineScene('guide-live-outside', { url: CALIBRATED }, async (page) => {
   await chooseGuide(page, 'Personal');
-  await startPractice(page, 14);
+  await startGuidedPractice(page, 14);
 });
 
 defineScene('guide-live-unsupported', {}, async (page) => {
   await failVibrationCheck(page);
-  await startPractice(page, 12);
+  await startGuidedPractice(page, 12);
 });
 
 defineScene('guide-pocket-lock', { isFixedHeight: true }, async (page) => {
   await chooseGuide(page, 'Quick');
-  await startPractice(page, 12);
-  await press(page, 'Pocket lock');
+  await startGuidedPractice(page, 12);
+  await pressControl(page, 'Pocket lock');
 });

@@ -9,8 +9,9 @@ import {
 } from '../../dev/sample/planScenarios';
 import type { Goal } from '../../src/domain/goal';
 import type { Session } from '../../src/domain/session';
-import { getControl, getText, press, setFault } from '../support/app';
+import { getControl, getText, pressControl, setFault } from '../support/app';
 import { openPlan, seedPlan } from '../support/plan';
+import { storeGoal } from '../support/records';
 import { defineScene } from '../support/scenes';
 
 const STAGES_PROFILE_ID = 'es-mossos-46-26-minimum-male';
@@ -74,10 +75,7 @@ defineScene('plan-card-date-passed', { isFixedHeight: true }, async (page) => {
 
 defineScene('plan-date-passed', {}, async (page) => {
   await openScenario(page, 'final-week');
-  await page.evaluate(
-    (goal) => globalThis.turnline.stores.userData.getState().saveGoal(goal),
-    buildPlanGoal(-1, undefined, -30),
-  );
+  await storeGoal(page, buildPlanGoal(-1, undefined, -30));
   await getControl(page, 'Change the date').waitFor();
 });
 
@@ -92,20 +90,20 @@ defineScene('plan-no-goal', {}, async (page) => {
 
 defineScene('plan-expanded-weeks', {}, async (page) => {
   await openScenario(page, 'building');
-  await press(page, /^Week 4 · /);
-  await press(page, /^Week 1 · /);
+  await pressControl(page, /^Week 4 · /);
+  await pressControl(page, /^Week 1 · /);
 });
 
 defineScene('plan-workout', { isFixedHeight: true }, async (page) => {
   await openScenario(page, 'building');
-  await press(page, /^Beep Rhythm · \d/);
+  await pressControl(page, /^Beep Rhythm · \d/);
   await getControl(page, 'Save as practice').click({ trial: true });
 });
 
 defineScene('plan-workout-saved', { isFixedHeight: true }, async (page) => {
   await openScenario(page, 'building');
-  await press(page, /^Easy run · \d/);
-  await press(page, 'Save as practice');
+  await pressControl(page, /^Easy run · \d/);
+  await pressControl(page, 'Save as practice');
   await getText(page, 'Saved in your practices').waitFor();
 });
 

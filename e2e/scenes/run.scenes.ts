@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { advanceTime, getText, press } from '../support/app';
+import { advanceTime, getText, pressControl } from '../support/app';
 import {
   openPractice,
   openRunSetup,
@@ -39,7 +39,7 @@ for (const location of [
 defineScene('run-setup-good', { url: { goal: GOAL } }, async (page) => {
   await openRunSetup(page);
   await advanceTime(page, 2000);
-  await press(page, /^Interval run/);
+  await pressControl(page, /^Interval run/);
 });
 
 defineScene('run-setup-practice', {}, (page) => openPractice(page));
@@ -47,7 +47,7 @@ defineScene('run-setup-practice', {}, (page) => openPractice(page));
 defineLiveScene('countdown', 'good', async (page) => {
   await openPractice(page);
   await advanceTime(page, 1000);
-  await getText(page, 'Starting in').waitFor();
+  await getText(page, 'Starts in').waitFor();
   await advanceTime(page, 2000);
 });
 
@@ -65,7 +65,7 @@ defineLiveScene('recovery', 'good', async (page) => {
 defineLiveScene('paused', 'good', async (page) => {
   await startPractice(page);
   await runAtSpeed(page, 12, 20);
-  await press(page, 'Pause');
+  await pressControl(page, 'Pause');
 });
 
 defineLiveScene('steady', 'good', async (page) => {

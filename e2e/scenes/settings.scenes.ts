@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getControl, getText, openTab, press, setFault } from '../support/app';
+import { getControl, getText, openTab, pressControl, setFault } from '../support/app';
 import { deleteAllData, exportBackup, openDataScreen, pickBackup } from '../support/backup';
 import { defineScene } from '../support/scenes';
 
@@ -9,12 +9,12 @@ const SAMPLE_OVERLAY = { ...SAMPLE, isFixedHeight: true };
 
 async function openSettingsPage(page: Page, title: string) {
   await openTab(page, 'Settings');
-  await press(page, new RegExp(`^${title} · `));
+  await pressControl(page, new RegExp(`^${title} · `));
 }
 
 async function writeBugReport(page: Page) {
   await openSettingsPage(page, 'Support');
-  await press(page, 'Bug');
+  await pressControl(page, 'Bug');
   await getControl(page, 'Your message').fill('The beeps stopped at level 6 when I got a call.');
 }
 
@@ -32,7 +32,7 @@ defineScene('settings', { url: { goal: 'gb-scottish-fire' } }, (page) => openTab
 defineScene('settings-beep-failed', {}, async (page) => {
   await openTab(page, 'Settings');
   await page.evaluate('turnline.fakes.audio.isFailing = true');
-  await press(page, 'Play a beep');
+  await pressControl(page, 'Play a beep');
   await getText(page, 'The beep did not play').waitFor();
 });
 
@@ -40,7 +40,7 @@ defineScene('support', {}, writeBugReport);
 
 defineScene('support-invalid', {}, async (page) => {
   await openSettingsPage(page, 'Support');
-  await press(page, 'Open in mail app');
+  await pressControl(page, 'Open in mail app');
   await getText(page, 'Write your message first.').waitFor();
 });
 
@@ -50,7 +50,7 @@ for (const [fault, title] of [
 ]) {
   defineScene(`support-${fault}`, { url: { faults: fault }, isFixedHeight: true }, async (page) => {
     await writeBugReport(page);
-    await press(page, 'Open in mail app');
+    await pressControl(page, 'Open in mail app');
     await getText(page, title).waitFor();
   });
 }
@@ -65,7 +65,7 @@ defineScene('data-exported', SAMPLE, async (page) => {
 defineScene('data-export-failed', SAMPLE, async (page) => {
   await openDataScreen(page);
   await setFault(page, 'diskFull');
-  await press(page, 'Export');
+  await pressControl(page, 'Export');
   await getText(page, 'The backup was not made').waitFor();
 });
 
@@ -96,19 +96,19 @@ defineScene('data-preview-nothing-new', SAMPLE_OVERLAY, async (page) => {
 defineScene('data-restore-failed', SAMPLE, async (page) => {
   await previewBackupOnEmptyPhone(page);
   await setFault(page, 'diskFull');
-  await press(page, 'Restore');
+  await pressControl(page, 'Restore');
   await getText(page, 'The backup was not restored').waitFor();
 });
 
 defineScene('data-restored', SAMPLE, async (page) => {
   await previewBackupOnEmptyPhone(page);
-  await press(page, 'Restore');
+  await pressControl(page, 'Restore');
   await getText(page, 'Backup restored').waitFor();
 });
 
 defineScene('data-delete-confirmation', SAMPLE_OVERLAY, async (page) => {
   await openDataScreen(page);
-  await press(page, 'Delete all data');
+  await pressControl(page, 'Delete all data');
 });
 
 defineScene('data-deleted', SAMPLE, async (page) => {
@@ -121,12 +121,12 @@ defineScene('about', {}, (page) => openSettingsPage(page, 'About'));
 
 defineScene('licences', { isFixedHeight: true }, async (page) => {
   await openSettingsPage(page, 'About');
-  await press(page, /^Licences · /);
+  await pressControl(page, /^Licences · /);
 });
 
 defineScene('licence-text', { isFixedHeight: true }, async (page) => {
   await openSettingsPage(page, 'About');
-  await press(page, /^Licences · /);
-  await press(page, /^Ionicons · /);
+  await pressControl(page, /^Licences · /);
+  await pressControl(page, /^Ionicons · /);
   await getText(page, /^Permission is hereby granted/).waitFor();
 });

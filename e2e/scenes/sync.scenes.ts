@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getText, openTab, press } from '../support/app';
+import { getText, openTab, pressControl } from '../support/app';
 import { defineScene } from '../support/scenes';
 
 const STATUS_TITLES = {
@@ -33,6 +33,6 @@ defineScene('sync-pending-changes', { url: { watch: 'queued' } }, async (page) =
       await deleteSession(session);
     }
   });
-  await press(page, 'Sync now');
+  await pressControl(page, 'Sync now');
   await getText(page, /out of reach/).waitFor();
 });

@@ -1,4 +1,4 @@
-import { getControl, getText, press, setFault } from '../support/app';
+import { getControl, getText, pressControl, setFault } from '../support/app';
 import { defineScene } from '../support/scenes';
 import { openProfile, searchProfiles } from '../support/targets';
 
@@ -6,27 +6,29 @@ defineScene('targets-library', { isFixedHeight: true }, (page) =>
   getText(page, 'Find the level your test asks for.').waitFor(),
 );
 
-defineScene('targets-filter-sheet', { isFixedHeight: true }, (page) => press(page, 'Availability'));
+defineScene('targets-filter-sheet', { isFixedHeight: true }, (page) =>
+  pressControl(page, 'Availability'),
+);
 
 defineScene('targets-filtered', {}, async (page) => {
   await searchProfiles(page, 'tasmania');
-  await press(page, 'Sex');
-  await press(page, 'Women');
+  await pressControl(page, 'Sex');
+  await pressControl(page, 'Women');
 });
 
 defineScene('targets-no-match', {}, (page) => searchProfiles(page, 'Ertzaintza'));
 
 defineScene('targets-request-errors', {}, async (page) => {
   await searchProfiles(page, 'Ertzaintza');
-  await press(page, 'Request this profile');
-  await press(page, 'Open in mail app');
+  await pressControl(page, 'Request this profile');
+  await pressControl(page, 'Open in mail app');
 });
 
 defineScene('targets-request-copied', { url: { faults: 'noMailApp' } }, async (page) => {
   await searchProfiles(page, 'Ertzaintza');
-  await press(page, 'Request this profile');
+  await pressControl(page, 'Request this profile');
   await getControl(page, 'Role').fill('Agente');
-  await press(page, 'Open in mail app');
+  await pressControl(page, 'Open in mail app');
 });
 
 defineScene('profile-exact', {}, (page) => openProfile(page, 'scottish fire'));
@@ -35,7 +37,7 @@ defineScene('profile-stages', {}, (page) => openProfile(page, 'mossos women'));
 
 defineScene('profile-group-sheet', { isFixedHeight: true }, async (page) => {
   await openProfile(page, 'usaf');
-  await press(page, /^Other categories/);
+  await pressControl(page, /^Other categories/);
 });
 
 defineScene('profile-outdated', {}, (page) => openProfile(page, 'bombers'));

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+export const COUNTDOWN_MS = 5000;
+
 type UrlOptions = Record<string, string | number>;
 
 /** Opens the dev entry with a manual clock. `options` are those of dev/devOptions.ts. */
@@ -44,8 +46,12 @@ export function getText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
-export async function press(page: Page, label: string | RegExp) {
+export async function pressControl(page: Page, label: string | RegExp) {
   await getControl(page, label).click();
+}
+
+export async function pressInDialog(page: Page, label: string) {
+  await page.getByTestId('dialog').getByLabel(label, { exact: true }).click();
 }
 
 export async function openTab(page: Page, name: string) {

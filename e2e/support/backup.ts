@@ -2,23 +2,23 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { openTab, press } from './app';
+import { openTab, pressControl } from './app';
 
 export async function openDataScreen(page: Page) {
   await openTab(page, 'Settings');
-  await press(page, /^Your data · /);
+  await pressControl(page, /^Your data · /);
 }
 
 /** Presses Export and returns the text of the downloaded file. */
 export async function exportBackup(page: Page): Promise<string> {
   const download = page.waitForEvent('download');
-  await press(page, 'Export');
+  await pressControl(page, 'Export');
   return readFile(await (await download).path(), 'utf8');
 }
 
 export async function pickBackup(page: Page, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
+  await pressControl(page, 'Choose a file');
   const name = 'turnline-backup-2027-01-13.json';
   await (
     await fileChooser
@@ -26,6 +26,6 @@ export async function pickBackup(page: Page, text: string) {
 }
 
 export async function deleteAllData(page: Page) {
-  await press(page, 'Delete all data');
-  await press(page, 'Delete all');
+  await pressControl(page, 'Delete all data');
+  await pressControl(page, 'Delete all');
 }

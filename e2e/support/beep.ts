@@ -1,23 +1,24 @@
 import { expect, type Page } from '@playwright/test';
 
-import { advanceTime, getControl, openTab, press } from './app';
+import { buildPractice } from '../../dev/sample/records';
+import { advanceTime, COUNTDOWN_MS, getControl, openTab, pressControl } from './app';
+import { storePractice } from './records';
 
-const COUNTDOWN_MS = 5000;
 export const TEST_START_LABEL = 'Lane marked, warmed up: start';
 
 export async function openTestSetup(page: Page) {
   await openTab(page, 'Train');
-  await press(page, /^Formal Test · /);
+  await pressControl(page, /^Formal Test · /);
 }
 
 export async function openRhythmSetup(page: Page) {
   await openTab(page, 'Train');
-  await press(page, /^Beep Rhythm · /);
+  await pressControl(page, /^Beep Rhythm · /);
 }
 
 /** Presses a control that starts beeps, and plays to `positionS`; the countdown is negative. */
 export async function startAndPlayTo(page: Page, label: string, positionS: number) {
-  await press(page, label);
+  await pressControl(page, label);
   await expect(getControl(page, 'Cancel')).toBeVisible();
   await advanceTime(page, COUNTDOWN_MS + positionS * 1000);
 }
@@ -29,27 +30,20 @@ export async function playTestTo(page: Page, positionS: number) {
 
 /** Stores the practice "Turns": four repeats of a minute at level 8, with 45 s of recovery. */
 export async function saveRhythmPractice(page: Page, workoutChanges = {}) {
-  await page.evaluate(
-    (changes) =>
-      globalThis.turnline.stores.userData.getState().savePractice({
-        id: crypto.randomUUID(),
-        name: 'Turns',
-        sourceProfileId: null,
-        haptic: 'quick',
-        createdAt: Date.now(),
-        workout: {
-          mode: 'beepRhythm',
-          targetSpeedKmh: 12,
-          workS: 60,
-          recoveryS: 45,
-          repeats: 4,
-          protocolId: 'msft-20m-8-0',
-          exactness: 'EXACT',
-          notation: 'levelShuttle',
-          ...changes,
-        },
-      }),
-    workoutChanges,
+  const workout = {
+    mode: 'beepRhythm',
+    targetSpeedKmh: 12,
+    workS: 60,
+    protocolId: 'msft-20m-8-0',
+    exactness: 'EXACT',
+    notation: 'levelShuttle',
+    recoveryS: 45,
+    repeats: 4,
+    ...workoutChanges,
+  } as const;
+  await storePractice(
+    page,
+    buildPractice({ name: 'Turns', sourceProfileId: null, haptic: 'quick', workout }),
   );
 }
 

@@ -1,49 +1,46 @@
 import type { Page } from '@playwright/test';
 
-import { advanceTime, getControl, getText, openTab, press } from './app';
+import { advanceTime, getControl, getText, openTab, pressControl } from './app';
+import { setRunnerSpeed } from './run';
 
 /** The lead-in, the count and the sensor's delay. */
 const STAGE_MS = 53_000;
 
 export async function openCalibration(page: Page) {
   await openTab(page, 'Train');
-  await press(page, /^Calibrate · /);
-}
-
-async function setRunnerSpeed(page: Page, speedKmh: number) {
-  await page.evaluate(`turnline.fakes.location.setSpeedKmh(${speedKmh})`);
+  await pressControl(page, /^Calibrate · /);
 }
 
 export async function runStage(page: Page, speedKmh: number, durationMs = STAGE_MS) {
   await setRunnerSpeed(page, speedKmh);
-  await press(page, 'Start');
+  await pressControl(page, 'Start');
   await advanceTime(page, durationMs);
 }
 
 /** Goes from the speeds step, with three suggested speeds, to the result for 9 and 12 km/h. */
 export async function measureTwoSpeeds(page: Page) {
-  await press(page, 'Remove the last');
+  await pressControl(page, 'Remove the last');
   await getControl(page, 'Speed 1').fill('9');
   await getControl(page, 'Speed 2').fill('12');
-  await press(page, 'Continue');
+  await pressControl(page, 'Continue');
   for (const speedKmh of [9, 12]) {
     await runStage(page, speedKmh);
-    await press(page, 'Use this count');
+    await pressControl(page, 'Use this count');
   }
 }
 
 export async function openPracticeBuilder(page: Page) {
   await openTab(page, 'Train');
-  await press(page, 'New');
+  await pressControl(page, 'New');
 }
 
 /** Completes the open builder with an interval practice, and starts it. */
-export async function startPractice(page: Page, speedKmh: number) {
+export async function startGuidedPractice(page: Page, speedKmh: number) {
   await getControl(page, 'Name').fill('Guided');
-  await press(page, 'Intervals');
+  await pressControl(page, 'Intervals');
   await getControl(page, 'Speed').fill(String(speedKmh));
-  await press(page, 'Save practice');
-  await press(page, 'Start Guided');
+  await pressControl(page, 'Save practice');
+  await pressControl(page, 'Start Guided');
   await getText(page, 'Finding GPS').waitFor();
   // The run starts by itself on a good fix, after a countdown.
   await advanceTime(page, 5000);

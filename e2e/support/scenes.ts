@@ -49,7 +49,7 @@ export function defineScene(
   arrange: (page: Page) => Promise<unknown>,
 ) {
   test(name, async ({ page }) => {
-    const capture = (size, variant: string) =>
+    const captureVariant = (size, variant: string) =>
       captureScreenshot(page, size, `screenshots/${name}/${variant}.png`, isFixedHeight);
     await openApp(page, url);
     await arrange(page);
@@ -58,12 +58,12 @@ export function defineScene(
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         for (const size of PHONE_SIZES) {
-          await capture(size, `${language}-${colorScheme}-${size.width}`);
+          await captureVariant(size, `${language}-${colorScheme}-${size.width}`);
         }
       }
     }
     await page.evaluate('turnline.setFontScale(2)');
     await page.emulateMedia({ colorScheme: 'light' });
-    await capture(LARGE_TEXT_SIZE, 'es-large-text');
+    await captureVariant(LARGE_TEXT_SIZE, 'es-large-text');
   });
 }

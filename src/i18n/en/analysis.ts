@@ -98,7 +98,7 @@ export const analysis = {
   estimate: {
     badge: 'Estimate, not a test result',
     confidence: { low: 'Low confidence', medium: 'Medium confidence' },
-    outdated: 'Out of date',
+    outdated: 'Outdated',
     headline: {
       levelShuttle: 'About {{level}}',
       laps: 'About {{level}}',
@@ -118,7 +118,6 @@ export const analysis = {
     runs_one: 'The run behind this',
     runs_other: 'The {{count}} runs behind this',
     bestRun: 'Best',
-    chooseTarget: 'Choose a target',
     recordRun: 'Record a run',
     noGoal: {
       title: 'Set a goal first',

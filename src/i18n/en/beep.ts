@@ -6,7 +6,7 @@ export const beep = {
   shuttles_one: 'shuttle',
   shuttles_other: 'shuttles',
   topSpeed: 'top {{unit}}',
-  generalTitle: 'General timing',
+  generalTitle: 'GENERAL timing',
   generalMessage: 'These beeps follow a similar test. Your organizer’s recording may differ.',
   speech: { levelAfterScore: 'Level {{level}}, after {{score}}' },
   preparing: 'Preparing the beeps',

@@ -9,6 +9,7 @@ export const common = {
   yesterday: 'Yesterday',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
+  chooseTarget: 'Choose a target',
   needsConnection: 'Needs connection.',
   tabs: { targets: 'Targets', train: 'Train', analysis: 'Analysis', settings: 'Settings' },
   device: { phone: 'Phone', watch: 'Watch' },

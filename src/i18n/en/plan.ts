@@ -125,6 +125,5 @@ export const plan = {
   noGoal: {
     title: 'No goal yet',
     message: 'Set a goal, and a week-by-week plan appears here.',
-    action: 'Find your target',
   },
 } as const;

@@ -85,7 +85,7 @@ export const run = {
     startTimeOnly: 'Start with time only',
   },
   live: {
-    countdown: 'Starting in',
+    countdown: 'Starts in',
     time: 'Time',
     paused: 'Paused',
     pausedHint: 'Time and distance are not counting',

@@ -15,7 +15,6 @@ export const train = {
   noGoal: {
     title: 'What are you training for?',
     message: 'Set a goal to get a plan and paces that fit your test.',
-    find: 'Find your requirement',
   },
   profileChanged: {
     title: 'This requirement has changed',

@@ -38,7 +38,7 @@ export const analysis: Translation<typeof english> = {
   meaning: {
     formalTest: 'Medido en una pista de {{shuttleM}} m',
     run: 'Muestra tu ritmo',
-    poorGpsRun: 'Distancia aproximada, GPS débil',
+    poorGpsRun: 'Distancia aproximada, GPS deficiente',
     timeOnlyRun: 'Solo tiempo, sin GPS',
     eligibleRun: 'Mejores 6 minutos, base de las estimaciones',
     beepRhythm: 'Práctica, no un resultado',
@@ -105,7 +105,7 @@ export const analysis: Translation<typeof english> = {
   estimate: {
     badge: 'Estimación, no un resultado',
     confidence: { low: 'Confianza baja', medium: 'Confianza media' },
-    outdated: 'Desactualizada',
+    outdated: 'Desfasada',
     headline: {
       levelShuttle: 'En torno al {{level}}',
       laps: 'Unos {{level}}',
@@ -121,11 +121,10 @@ export const analysis: Translation<typeof english> = {
     outdatedBasis:
       'A partir de tu carrera del {{date}}, a {{pace}}. Han pasado más de 28 días, así que registra otra.',
     caveat: 'Una carrera suave subestima tu nivel. Solo un test real muestra dónde estás.',
-    shortLaneCaveat: 'Los giros de más de una pista de {{shuttleM}} m restan todavía más.',
+    shortLaneCaveat: 'En una pista de {{shuttleM}} m hay más giros, que restan todavía más.',
     runs_one: 'La carrera en que se basa',
     runs_other: 'Las {{count}} carreras en que se basa',
     bestRun: 'Mejor',
-    chooseTarget: 'Elegir una marca',
     recordRun: 'Registrar una carrera',
     noGoal: {
       title: 'Primero fija un objetivo',
@@ -134,7 +133,7 @@ export const analysis: Translation<typeof english> = {
     noProtocol: {
       title: 'Sin estimación de nivel para este objetivo',
       message:
-        'No se conocen las velocidades del test de tu convocatoria, así que dar un nivel sería adivinar. Guíate por tu ritmo.',
+        'No se conocen las velocidades del test de tu organizador, así que dar un nivel sería adivinar. Guíate por tu ritmo.',
     },
     noEligibleRun: {
       title: 'Aún no hay estimación',

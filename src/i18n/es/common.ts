@@ -12,6 +12,7 @@ export const common: Translation<typeof english> = {
   yesterday: 'Ayer',
   increase: 'Aumentar {{label}}',
   decrease: 'Reducir {{label}}',
+  chooseTarget: 'Elegir una marca',
   needsConnection: 'Necesita conexión.',
   tabs: { targets: 'Marcas', train: 'Entrenar', analysis: 'Análisis', settings: 'Ajustes' },
   device: { phone: 'Teléfono', watch: 'Reloj' },
@@ -85,8 +86,8 @@ export const common: Translation<typeof english> = {
   mail: {
     open: 'Abrir en el correo',
     composed: {
-      title: 'Pasado a tu app de correo',
-      message: 'Solo saldrá hacia {{recipient}} si lo envías desde allí.',
+      title: 'Abierto en tu app de correo',
+      message: 'Solo llegará a {{recipient}} si lo envías desde allí.',
     },
     copied: {
       title: 'Copiado al portapapeles',
@@ -147,7 +148,7 @@ export const common: Translation<typeof english> = {
     saving: 'Guardando',
     saveFailedTitle: 'Aún no se ha guardado',
     saveFailedMessage:
-      'Puede que no quede espacio en el teléfono. Tu sesión sigue aquí: libera espacio y reinténtalo.',
+      'Puede que no quede espacio en el teléfono. Tu sesión sigue aquí: libera espacio y vuelve a intentarlo.',
     emptyTitle: 'Nada que guardar',
     emptyMessage: 'Has parado antes de completar un tramo, así que no se ha registrado nada.',
   },

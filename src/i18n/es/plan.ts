@@ -14,7 +14,7 @@ export const plan: Translation<typeof english> = {
   thisWeek: 'Esta semana',
   futureWeeks: 'Próximas semanas',
   pastWeeks: 'Semanas anteriores',
-  progress: '{{doneCount}}/{{workoutCount}} hechos',
+  progress: '{{doneCount}} de {{workoutCount}} hechos',
   target: 'Meta sugerida: {{target}}',
   suggested: 'sugerido',
   sessionCount_one: '{{count}} sesión',
@@ -111,14 +111,14 @@ export const plan: Translation<typeof english> = {
   chart: {
     title: 'Metas sugeridas por semana',
     label: 'Metas sugeridas por semana, de {{first}} a {{last}}. Tu objetivo es {{goal}}.',
-    goal: 'Objetivo: {{goal}}',
+    goal: 'Objetivo {{goal}}',
   },
   baseline: {
     title: { test: 'Según tu test', run: 'Según tu carrera' },
     test: 'Test directo: {{score}}',
     run: 'Seis minutos a {{pace}}',
     runNote:
-      'Son tus mejores seis minutos recientes, teniendo en cuenta los giros. No es el resultado de un test, y una carrera suave infravalora tu nivel.',
+      'Son tus mejores seis minutos recientes, teniendo en cuenta los giros. No es el resultado de un test, y una carrera suave subestima tu nivel.',
     shortLane: 'En una pista de 15 m hay más giros, y cuestan más de lo calculado aquí.',
     belowLevel1: 'Es más lento que el nivel 1, así que el plan empieza suave y caminando a ratos.',
     interrupted: 'Tu último test se interrumpió, así que el plan no lo usa.',
@@ -131,6 +131,5 @@ export const plan: Translation<typeof english> = {
   noGoal: {
     title: 'Aún no tienes objetivo',
     message: 'Fija un objetivo y aquí aparecerá un plan semana a semana.',
-    action: 'Buscar tu marca',
   },
 };

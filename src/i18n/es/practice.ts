@@ -14,7 +14,7 @@ export const practice: Translation<typeof english> = {
   mode: 'Modo',
   speed: 'Velocidad',
   work: 'Trabajo',
-  recovery: 'Descanso',
+  recovery: 'Recuperación',
   repeats: 'Series',
   seconds: 'segundos',
   errors: {
@@ -29,7 +29,7 @@ export const practice: Translation<typeof english> = {
     title: 'Tu sesión',
     invalid: 'Corrige los campos de arriba para ver tu sesión.',
     steady: 'Un sonido marca el final y el registro sigue hasta que pares.',
-    intervals: 'Descansos de {{recovery}}, salvo tras la última serie.',
+    intervals: 'Recuperaciones de {{recovery}}, salvo tras la última serie.',
     beepRhythm_one: '{{count}} tramo de {{shuttleM}} m por serie, con protocolo {{exactness}}.',
     beepRhythm_other: '{{count}} tramos de {{shuttleM}} m por serie, con protocolo {{exactness}}.',
   },

@@ -37,7 +37,7 @@ export const settings: Translation<typeof english> = {
       suggestion: { label: 'Sugerencia', hint: 'Cuenta qué te ayudaría a prepararte.' },
       profileRequest: {
         label: 'Solicitud de perfil',
-        hint: 'Indica el organismo, el puesto y el país, con un enlace si lo tienes.',
+        hint: 'Indica la organización, el puesto y el país, con un enlace si lo tienes.',
       },
     },
     message: 'Tu mensaje',
@@ -74,7 +74,7 @@ export const settings: Translation<typeof english> = {
       action: 'Exportar',
       empty: 'Aún no hay nada que exportar. Fija un objetivo o guarda una sesión.',
       done: {
-        title: 'Pasado al menú de compartir',
+        title: 'Abierta en el menú de compartir',
         message: 'Solo tienes una copia si has guardado o enviado el archivo desde allí.',
       },
       tooLargeToRestore: {
@@ -106,8 +106,8 @@ export const settings: Translation<typeof english> = {
         formalTest_other: 'tests directos',
         run_one: 'carrera',
         run_other: 'carreras',
-        beepRhythm_one: 'ritmo de pitidos',
-        beepRhythm_other: 'ritmos de pitidos',
+        beepRhythm_one: 'sesión de pitidos',
+        beepRhythm_other: 'sesiones de pitidos',
         goal_one: 'objetivo',
         goal_other: 'objetivos',
         practice_one: 'práctica',

@@ -9,7 +9,7 @@ export const sync: Translation<typeof english> = {
     notInstalled: 'Sin instalar en tu reloj',
     waiting: 'Esperando a tu reloj',
     synced: 'Última sincronización',
-    failed: 'No se pudo sincronizar',
+    failed: 'No se ha podido sincronizar',
   },
   detail: {
     unsupported: 'La app del reloj es para Apple Watch, que solo se enlaza con un iPhone.',
@@ -23,14 +23,14 @@ export const sync: Translation<typeof english> = {
   pendingChanges_other: 'Se enviarán {{count}} cambios cuando tu reloj esté cerca.',
   syncNow: 'Sincronizar ahora',
   upToDate: 'Todo lo que ha enviado tu reloj está en este iPhone.',
-  unreachable: 'Tu reloj está fuera de alcance o tiene Turnline cerrado.',
+  unreachable: 'Tu reloj está fuera de alcance o tiene Turnline cerrada.',
   partlySynced: 'Sincronizado, salvo los registros de abajo.',
   failedAgain: 'No ha funcionado. Turnline seguirá intentándolo.',
   newerRecords_one: '{{count}} registro necesita una actualización',
   newerRecords_other: '{{count}} registros necesitan una actualización',
   newerRecordsDetail:
     'Tu reloj tiene una versión más reciente de Turnline. Actualízala también en este iPhone. No se ha perdido nada.',
-  invalidRecords_one: 'No se pudo leer {{count}} registro',
-  invalidRecords_other: 'No se pudieron leer {{count}} registros',
+  invalidRecords_one: 'No se ha podido leer {{count}} registro',
+  invalidRecords_other: 'No se han podido leer {{count}} registros',
   invalidRecordsDetail: 'Tu reloj conserva su copia. Si el aviso continúa, contacta con soporte.',
 };

@@ -37,7 +37,7 @@ export const targets: Translation<typeof english> = {
   availabilityHint: {
     EXACT: 'Los tiempos están contrastados, así que puedes hacer un test formal.',
     GENERAL:
-      'El audio de tu prueba puede ser distinto, así que los pitidos son solo para practicar.',
+      'La grabación de tu organizador puede ser distinta, así que los pitidos son solo para practicar.',
     runningRef: 'Incluye una distancia, un tiempo y un ritmo orientativos.',
   },
   sourceStatus: { verified: 'Verificado', reported: 'De terceros', outdated: 'Desfasado' },

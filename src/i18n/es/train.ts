@@ -18,7 +18,6 @@ export const train: Translation<typeof english> = {
   noGoal: {
     title: '¿Para qué prueba entrenas?',
     message: 'Fija un objetivo y tendrás un plan y unos ritmos a la medida de tu prueba.',
-    find: 'Busca tu requisito',
   },
   profileChanged: {
     title: 'Este requisito ha cambiado',
@@ -35,12 +34,12 @@ export const train: Translation<typeof english> = {
     formalTest: 'Pista marcada de {{shuttleM}} m',
     formalTestUnavailable: 'Requiere protocolo EXACTO',
     calibrate: 'Calibrar',
-    calibrateHint: 'Tu ritmo de pasos',
+    calibrateHint: 'Tu cadencia',
   },
   formalTestReason: {
     title: 'Sin test formal para este objetivo',
     message:
-      'Su protocolo es GENERAL: el audio de tu prueba puede ser distinto del nuestro y un resultado podría engañarte. Puedes hacerlo con el test estándar de 20 m.',
+      'Su protocolo es GENERAL: la grabación de tu organizador puede ser distinta de la nuestra y un resultado podría engañarte. Puedes hacerlo con el test estándar de 20 m.',
     action: 'Fijar un objetivo personal en ese test',
   },
   practices: {

@@ -3,7 +3,7 @@ import { SectionList } from 'react-native';
 
 import { DEFAULT_START_TIME_MS } from '../../../dev/fakes/manualClock';
 import { buildRhythm, buildRun, buildTest } from '../../../dev/sample/records';
-import { openTab, press, renderApp } from '../../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { flushPromises } from '../../../dev/testing/testServices';
 import type { Session } from '../../domain/session';
 
@@ -19,8 +19,6 @@ async function openAnalysis(sessions: Session[], goal: string | null = 'gb-scott
   await openTab('Analysis');
   return app;
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('the list', () => {
   it.each([
@@ -55,19 +53,18 @@ describe('the list', () => {
   it('explains a filter that has no sessions', async () => {
     await openAnalysis([buildRun()]);
 
-    await press('Tests');
+    await pressControl('Tests');
 
     expect(await screen.findByText('No direct tests yet')).toBeOnTheScreen();
   });
 
   it('loads on Retry after a failed read', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
     const { services } = await renderApp();
     services.faults.add('databaseUnreadable');
     await openTab('Analysis');
 
     services.faults.clear();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
   });
@@ -130,8 +127,8 @@ describe('the estimate card', () => {
   it('opens a run behind the estimate', async () => {
     await openAnalysis([buildRun()]);
 
-    await press('The run behind this');
-    await press('Today · 5:00 min/km · Best');
+    await pressControl('The run behind this');
+    await pressControl('Today · 5:00 min/km · Best');
 
     expect(await screen.findByLabelText('Delete session')).toBeOnTheScreen();
   });
@@ -139,7 +136,7 @@ describe('the estimate card', () => {
   it('leads to the method, which guarantees no pass', async () => {
     await openAnalysis([buildRun()]);
 
-    await press('How estimates work');
+    await pressControl('How estimates work');
 
     expect(await screen.findByText('No pass is guaranteed')).toBeOnTheScreen();
   });
@@ -149,7 +146,7 @@ describe('weekly distance', () => {
   it('gives the total of the current week', async () => {
     await openAnalysis([buildRun({ distanceM: 2000 }), buildRun({ distanceM: 1500 })]);
 
-    await press('Runs');
+    await pressControl('Runs');
 
     expect(await screen.findByLabelText('3.50 km This week')).toBeOnTheScreen();
   });
@@ -157,7 +154,7 @@ describe('weekly distance', () => {
   it('explains eight weeks without a distance', async () => {
     await openAnalysis([buildRun({ startedAt: DEFAULT_START_TIME_MS - 60 * DAY_MS })]);
 
-    await press('Runs');
+    await pressControl('Runs');
 
     expect(await screen.findByText(/^No distance in the last 8 weeks/)).toBeOnTheScreen();
   });
@@ -171,7 +168,7 @@ describe('the pace card', () => {
     const { stores } = await openAnalysis([buildRun()]);
     await act(() => stores.settings.getState().updateSettings({ units }));
 
-    await press('Runs');
+    await pressControl('Runs');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildRun } from '../../../dev/sample/records';
 import { buildOneOfEachRecord, buildUserRecords } from '../../../dev/sample/userRecords';
 import { createBackupFile } from '../../../dev/testing/backupTestApp';
-import { openTab, press, pressInDialog, renderApp } from '../../../dev/testing/renderApp';
+import { openTab, pressControl, pressInDialog, renderApp } from '../../../dev/testing/renderApp';
 import type { TestServices } from '../../../dev/testing/testServices';
 
 async function openDataScreen(sample?: number): Promise<TestServices> {
   const { services } = await renderApp({ sample });
   await openTab('Settings');
-  await press(/^Your data · /);
+  await pressControl(/^Your data · /);
   return services;
 }
 
@@ -30,18 +30,18 @@ it('restores nothing when the preview is closed', async () => {
   const { backupFiles } = await openDataScreen();
   backupFiles.fileToPick = createBackupFile(buildOneOfEachRecord());
 
-  await press('Choose a file');
-  await press('Close');
+  await pressControl('Choose a file');
+  await pressControl('Close');
 
   expect(screen.getByLabelText('0 sessions')).toBeOnTheScreen();
 });
 
 it('offers no Restore for a backup with nothing new', async () => {
   const { backupFiles } = await openDataScreen(3);
-  await press('Export');
+  await pressControl('Export');
   backupFiles.fileToPick = backupFiles.cachedFile;
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(screen.getByText('Nothing new to restore')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Restore')).toBeNull();
@@ -52,7 +52,7 @@ it('names the record and the cause of a refusal', async () => {
   const sessions = [{ session: buildRun({ distanceM: 1e12 }), track: [] }];
   backupFiles.fileToPick = createBackupFile(buildUserRecords({ sessions }));
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(
     screen.getByText('Session 1 in the file has an impossible distance. Nothing was changed.'),
@@ -62,7 +62,7 @@ it('names the record and the cause of a refusal', async () => {
 it('deletes nothing when the confirmation is cancelled', async () => {
   await openDataScreen(3);
 
-  await press('Delete all data');
+  await pressControl('Delete all data');
   await pressInDialog('Cancel');
 
   expect(screen.getByLabelText('3 sessions')).toBeOnTheScreen();

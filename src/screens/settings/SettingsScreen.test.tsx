@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
 import { version } from '../../../package.json';
 
 async function openSettings(): Promise<RenderedApp> {
@@ -9,30 +9,25 @@ async function openSettings(): Promise<RenderedApp> {
   return app;
 }
 
-afterEach(() => jest.restoreAllMocks());
-
-it('stores each choice', async () => {
+it.each([
+  ['Imperial', { units: 'imperial' }],
+  [/^Beeps in practice/, { beepsEnabled: false }],
+  [/^Spoken levels/, { spokenLevelsEnabled: false }],
+  ['50%', { volume: 0.5 }],
+  ['Light', { hapticStrength: 'light' }],
+])('stores the choice %s', async (label, expectedSettings) => {
   const { stores } = await openSettings();
 
-  for (const label of ['Imperial', /^Beeps in practice/, /^Spoken levels/, '50%', 'Light']) {
-    await press(label);
-  }
+  await pressControl(label);
 
-  expect(stores.settings.getState().settings).toMatchObject({
-    units: 'imperial',
-    beepsEnabled: false,
-    spokenLevelsEnabled: false,
-    volume: 0.5,
-    hapticStrength: 'light',
-  });
+  expect(stores.settings.getState().settings).toMatchObject(expectedSettings);
 });
 
 it('says when a choice could not be stored, and shows the previous one', async () => {
   const { services } = await openSettings();
-  jest.spyOn(console, 'warn').mockImplementation();
   services.faults.add('diskFull');
 
-  await press('Imperial');
+  await pressControl('Imperial');
 
   expect(screen.getByText('That was not saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Metric')).toBeChecked();
@@ -42,27 +37,26 @@ it('plays the test beep at the chosen volume', async () => {
   const { services } = await openSettings();
   const playSound = jest.spyOn(services.audio, 'playSound');
 
-  await press('25%');
-  await press('Play a beep');
+  await pressControl('25%');
+  await pressControl('Play a beep');
 
   expect(playSound).toHaveBeenCalledWith('shuttle', 0.25);
 });
 
-it('gives the version and guarantees no pass in About', async () => {
+it.each([version, 'No pass is guaranteed'])('shows "%s" in About', async (expectedText) => {
   await openSettings();
 
-  await press(/^About · /);
+  await pressControl(/^About · /);
 
-  expect(screen.getByText(version)).toBeOnTheScreen();
-  expect(screen.getByText('No pass is guaranteed')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('opens the licence of a font', async () => {
   await openSettings();
 
-  await press(/^About · /);
-  await press(/^Licences · /);
-  await press(/^Figtree · /);
+  await pressControl(/^About · /);
+  await pressControl(/^Licences · /);
+  await pressControl(/^Figtree · /);
 
   expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
 });

@@ -1,23 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, renderApp, typeText } from '../../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 import type { TestOptions, TestServices } from '../../../dev/testing/testServices';
 
 async function writeMessage(message: string, options?: TestOptions): Promise<TestServices> {
   const { services } = await renderApp(options);
   await openTab('Settings');
-  await press(/^Support · /);
+  await pressControl(/^Support · /);
   await typeText('Your message', message);
   return services;
 }
 
 it('previews exactly what the composer receives', async () => {
   const { mail } = await writeMessage('No beeps at level 6');
-  await press('Bug');
+  await pressControl('Bug');
   const subject = screen.getByText('Turnline: Bug').props.children;
   const body = screen.getByText(/^No beeps at level 6\s+Turnline \d/).props.children;
 
-  await press('Open in mail app');
+  await pressControl('Open in mail app');
 
   expect(mail.drafts).toEqual([{ subject, body }]);
 });
@@ -25,8 +25,8 @@ it('previews exactly what the composer receives', async () => {
 it('sends only the message when the app details are off', async () => {
   const { mail } = await writeMessage('  Thank you \n');
 
-  await press(/^Include app details/);
-  await press('Open in mail app');
+  await pressControl(/^Include app details/);
+  await pressControl('Open in mail app');
 
   expect(mail.drafts[0].body).toBe('Thank you');
 });
@@ -37,7 +37,7 @@ it.each([
 ])('refuses a message that is %s', async (_description, message, expectedError) => {
   const { mail } = await writeMessage(message);
 
-  await press('Open in mail app');
+  await pressControl('Open in mail app');
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
   expect(mail.drafts).toEqual([]);
@@ -46,7 +46,7 @@ it.each([
 it('keeps the message when the phone is offline', async () => {
   await writeMessage('A question', { faults: ['offline'] });
 
-  await press('Open in mail app');
+  await pressControl('Open in mail app');
 
   expect(screen.getByText('Needs connection.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('A question')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ it('keeps the message when the phone is offline', async () => {
 
 it('withdraws the outcome when the message is edited', async () => {
   await writeMessage('A question', { faults: ['noMailApp'] });
-  await press('Open in mail app');
+  await pressControl('Open in mail app');
   expect(screen.getByText('Copied to the clipboard')).toBeOnTheScreen();
 
   await typeText('Your message', 'Another question');

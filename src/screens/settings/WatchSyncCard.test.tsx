@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, renderApp } from '../../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import type { WatchScenario } from '../../../dev/fakes/watch';
 
 async function openSettings(watch: WatchScenario) {
@@ -8,9 +8,6 @@ async function openSettings(watch: WatchScenario) {
   await openTab('Settings');
   return app;
 }
-
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-afterEach(() => jest.restoreAllMocks());
 
 test.each<[WatchScenario, string]>([
   ['unsupported', 'Needs an iPhone'],
@@ -26,13 +23,13 @@ test('Sync now recovers from a failure', async () => {
   const { services } = await openSettings('failed');
   expect(screen.getByText('Sync failed')).toBeOnTheScreen();
   services.watch.module.isFailing = false;
-  await press('Sync now');
+  await pressControl('Sync now');
   expect(screen.getByText('Last synced')).toBeOnTheScreen();
 });
 
 test('Sync now does not claim success while the watch is unreachable', async () => {
   await openSettings('waiting');
-  await press('Sync now');
+  await pressControl('Sync now');
   expect(screen.getByText('Waiting for your watch')).toBeOnTheScreen();
   expect(screen.getByText(/out of reach/)).toBeOnTheScreen();
 });

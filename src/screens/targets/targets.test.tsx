@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, typeText } from '../../../dev/testing/renderApp';
+import { pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 
 async function openProfile(query, options) {
   const app = await renderApp(options);
   await typeText('Search profiles', query);
-  await press(/ · (EXACT|GENERAL)$/);
+  await pressControl(/ · (EXACT|GENERAL)$/);
   return app;
 }
 
 async function openRequestForm(options) {
   const app = await renderApp(options);
   await typeText('Search profiles', 'Ertzaintza');
-  await press('Request this profile');
+  await pressControl('Request this profile');
   return app;
 }
 
@@ -34,10 +34,10 @@ describe('library', () => {
   it('offers the profiles for everyone that a sex filter hides', async () => {
     await renderApp();
     await typeText('Search profiles', 'garda');
-    await press('Sex');
-    await press('Women');
+    await pressControl('Sex');
+    await pressControl('Women');
 
-    await press('Show these too');
+    await pressControl('Show these too');
 
     expect(screen.getByText('An Garda Síochána')).toBeOnTheScreen();
   });
@@ -65,8 +65,8 @@ describe('profile detail', () => {
   it('switches to another category of the same requirement', async () => {
     await openProfile('raf');
 
-    await press(/^Other categories/);
-    await press(/^Women · Ages 17–29/);
+    await pressControl(/^Other categories/);
+    await pressControl(/^Women · Ages 17–29/);
 
     expect(screen.getByText('Level 7, shuttle 2')).toBeOnTheScreen();
   });
@@ -74,7 +74,7 @@ describe('profile detail', () => {
   it('opens a source in the in-app browser', async () => {
     const { services } = await openProfile('scottish fire');
 
-    await press(/Official · firescotland/);
+    await pressControl(/Official · firescotland/);
 
     expect(services.browser.openedUrls).toEqual([expect.stringContaining('firescotland.gov.uk')]);
   });
@@ -82,7 +82,7 @@ describe('profile detail', () => {
   it('needs a connection to open a source', async () => {
     await openProfile('scottish fire', { faults: ['offline'] });
 
-    await press(/Official · firescotland/);
+    await pressControl(/Official · firescotland/);
 
     expect(screen.getByText('Needs connection.')).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('profile request', () => {
   it('names a missing field', async () => {
     await openRequestForm();
 
-    await press('Open in mail app');
+    await pressControl('Open in mail app');
 
     expect(screen.getByText('Enter the role you are applying for.')).toBeOnTheScreen();
   });
@@ -100,7 +100,7 @@ describe('profile request', () => {
   it('withdraws the outcome when the request is edited', async () => {
     await openRequestForm({ faults: ['noMailApp'] });
     await typeText('Role', 'Agente');
-    await press('Open in mail app');
+    await pressControl('Open in mail app');
     await screen.findByText('Copied to the clipboard');
     await typeText('Role', 'Agente primero');
     expect(screen.queryByText('Copied to the clipboard')).toBeNull();
@@ -110,7 +110,7 @@ describe('profile request', () => {
     await openRequestForm({ faults: ['noMailApp'] });
     await typeText('Role', 'Agente');
 
-    await press('Open in mail app');
+    await pressControl('Open in mail app');
 
     expect(screen.getByText('Copied to the clipboard')).toBeOnTheScreen();
   });

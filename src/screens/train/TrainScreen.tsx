@@ -49,7 +49,7 @@ export function TrainScreen({ navigation }: TabScreenProps<'TrainHome'>): ReactE
           title={t('train.noGoal.title')}
           message={t('train.noGoal.message')}
           action={{
-            label: t('train.noGoal.find'),
+            label: t('common.chooseTarget'),
             onPress: () => navigation.navigate('TargetsTab'),
           }}
         />

@@ -53,7 +53,7 @@ export function NoEstimate({ result }: NoEstimateProps): ReactElement {
       {result.status === 'noProtocol' && <PaceComparison goal={result.goal} basis={result.basis} />}
       {result.status === 'noGoal' ? (
         <Button
-          label={t('analysis.estimate.chooseTarget')}
+          label={t('common.chooseTarget')}
           variant="secondary"
           onPress={() => navigation.navigate('TargetsTab', { screen: 'TargetLibrary' })}
         />

@@ -5,26 +5,27 @@ import { HELD_WORKOUT } from '../../../../dev/testing/beepSessions';
 import {
   advanceTime,
   openTab,
-  press,
+  pressControl,
   pressInDialog,
   renderApp,
   typeText,
   type RenderedApp,
 } from '../../../../dev/testing/renderApp';
+import { COUNTDOWN_S } from '../../../domain/audio/cueTrack';
 
 const START_TEST = 'Lane marked, warmed up: start';
-const COUNTDOWN_MS = 5000;
+const COUNTDOWN_MS = COUNTDOWN_S * 1000;
 
 async function openSetup(control: RegExp, goal = 'gb-scottish-fire'): Promise<RenderedApp> {
   const app = await renderApp({ goal });
   await openTab('Train');
-  await press(control);
+  await pressControl(control);
   return app;
 }
 
 async function playTest(durationMs: number, goal?: string): Promise<RenderedApp> {
   const app = await openSetup(/^Formal Test · /, goal);
-  await press(START_TEST);
+  await pressControl(START_TEST);
   await advanceTime(app, COUNTDOWN_MS + durationMs);
   return app;
 }
@@ -35,7 +36,7 @@ async function playPractice(durationMs: number): Promise<RenderedApp> {
     seed: (stores) => stores.userData.getState().savePractice(practice),
   });
   await openTab('Train');
-  await press('Start Turns');
+  await pressControl('Start Turns');
   await advanceTime(app, COUNTDOWN_MS + durationMs);
   return app;
 }
@@ -50,20 +51,28 @@ describe('the Formal Test confirmation', () => {
   it('plays both beeps in the sound check', async () => {
     const { services } = await openSetup(/^Formal Test · /);
 
-    await press(/^Sound check/);
+    await pressControl(/^Sound check/);
 
     expect(services.audio.playedSounds).toEqual(['shuttle', 'level']);
   });
 
-  it('explains audio that cannot be prepared, and starts on the next try', async () => {
+  it('explains audio that cannot be prepared', async () => {
     const { services } = await openSetup(/^Formal Test · /);
     services.audio.isFailing = true;
-    await press(START_TEST);
-    expect(screen.getByText('The beeps could not be prepared')).toBeOnTheScreen();
 
-    services.audio.isFailing = false;
+    await pressControl(START_TEST);
+
+    expect(screen.getByText('The beeps could not be prepared')).toBeOnTheScreen();
+  });
+
+  it('starts on the next try after the audio failed', async () => {
+    const { services } = await openSetup(/^Formal Test · /);
+    services.audio.isFailing = true;
+    await pressControl(START_TEST);
     await pressInDialog('Close');
-    await press(START_TEST);
+    services.audio.isFailing = false;
+
+    await pressControl(START_TEST);
 
     expect(screen.getByLabelText('Starts in 5 · Stand at the line')).toBeOnTheScreen();
   });
@@ -73,7 +82,7 @@ describe('a live test', () => {
   it('returns to Train when cancelled in the countdown', async () => {
     await playTest(-2000);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByLabelText(/^Formal Test · /)).toBeOnTheScreen();
   });
@@ -93,7 +102,7 @@ describe('a live test', () => {
   it('says that nothing was saved when stopped in the first shuttle', async () => {
     await playTest(4000);
 
-    await press('Stopped');
+    await pressControl('Stopped');
 
     expect(screen.getByText('Nothing to save')).toBeOnTheScreen();
   });
@@ -102,7 +111,7 @@ describe('a live test', () => {
     const { services } = await playTest(4000);
     act(() => services.audio.getPlayback().interrupt());
 
-    await press('Start again');
+    await pressControl('Start again');
 
     expect(screen.getByLabelText('Starts in 5 · Stand at the line')).toBeOnTheScreen();
   });
@@ -113,7 +122,7 @@ describe('Beep Rhythm', () => {
     const app = await openSetup(/^Beep Rhythm · /);
     await typeText('Start level', ' 8 ');
 
-    await press('Start practice');
+    await pressControl('Start practice');
     await advanceTime(app, COUNTDOWN_MS + 7000);
 
     expect(screen.getByLabelText('Level 8 · Shuttle 2 of 11')).toBeOnTheScreen();
@@ -135,7 +144,7 @@ describe('Beep Rhythm', () => {
 
   it('sends no pulse while paused', async () => {
     const app = await playPractice(1000);
-    await press('Pause');
+    await pressControl('Pause');
     const pulseCount = app.services.haptics.pulses.length;
 
     await advanceTime(app, 10_000);
@@ -146,7 +155,7 @@ describe('Beep Rhythm', () => {
   it('asks before stopping, then shows what was played', async () => {
     await playPractice(13_000);
 
-    await press('Stop');
+    await pressControl('Stop');
     await pressInDialog('Stop');
 
     expect(await screen.findByText('shuttles played')).toBeOnTheScreen();

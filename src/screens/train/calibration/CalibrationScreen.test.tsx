@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   openTab,
-  press,
+  pressControl,
   pressInDialog,
   renderApp,
   typeText,
@@ -15,18 +15,18 @@ const STAGE_MS = 53_000;
 async function openCalibration(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
   await openTab('Train');
-  await press(/^Calibrate · /);
+  await pressControl(/^Calibrate · /);
   return app;
 }
 
 async function runStage(app: RenderedApp) {
-  await press('Start');
+  await pressControl('Start');
   await advanceTime(app, STAGE_MS);
 }
 
 async function openFirstReview(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await openCalibration(options);
-  await press('Continue');
+  await pressControl('Continue');
   await runStage(app);
   return app;
 }
@@ -35,28 +35,28 @@ describe('choosing speeds', () => {
   it('names the valid range for a speed of 30', async () => {
     await openCalibration();
     await typeText('Speed 3', '30');
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText('Enter a speed from 4 to 25 km/h.')).toBeOnTheScreen();
   });
 
   it('keeps at least two speeds', async () => {
     await openCalibration();
-    await press('Remove the last');
+    await pressControl('Remove the last');
     expect(screen.queryByLabelText('Remove the last')).toBeNull();
   });
 
   it('allows at most five speeds', async () => {
     await openCalibration();
-    await press('Add a speed');
-    await press('Add a speed');
+    await pressControl('Add a speed');
+    await pressControl('Add a speed');
     expect(screen.queryByLabelText('Add a speed')).toBeNull();
   });
 
   it('keeps the typed speeds when the user returns to change them', async () => {
     await openCalibration();
     await typeText('Speed 1', '7,5');
-    await press('Continue');
-    await press('Change speeds');
+    await pressControl('Continue');
+    await pressControl('Change speeds');
     expect(screen.getByLabelText('Speed 1')).toHaveDisplayValue('7.5');
   });
 });
@@ -64,16 +64,16 @@ describe('choosing speeds', () => {
 describe('reviewing a count', () => {
   it('lets the user replace the count of the sensor', async () => {
     const { stores } = await openFirstReview();
-    await press('Enter my own count');
+    await pressControl('Enter my own count');
     await typeText('Steps in 30 seconds', '84');
-    await press('Use this count');
+    await pressControl('Use this count');
     expect(stores.calibration.getState().flow?.stages[0].cadenceSpm).toBe(168);
   });
 
   it('names the valid range for a count typed per minute', async () => {
     await openFirstReview({ pedometer: 'denied' });
     await typeText('Steps in 30 seconds', '170');
-    await press('Use this count');
+    await pressControl('Use this count');
     expect(screen.getByText('Enter a whole number from 30 to 130.')).toBeOnTheScreen();
   });
 
@@ -92,10 +92,10 @@ describe('reviewing a count', () => {
 describe('the result', () => {
   async function openResult() {
     const app = await openFirstReview();
-    await press('Use this count');
+    await pressControl('Use this count');
     await runStage(app);
-    await press('Use this count');
-    await press('Finish with 2 speeds');
+    await pressControl('Use this count');
+    await pressControl('Finish with 2 speeds');
     return app;
   }
 
@@ -105,14 +105,12 @@ describe('the result', () => {
   });
 
   it('can be saved again after a failed write', async () => {
-    const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
     const { services, stores } = await openResult();
     services.faults.add('diskFull');
-    await press('Save calibration');
+    await pressControl('Save calibration');
     await pressInDialog('Close');
     services.faults.delete('diskFull');
-    await press('Save calibration');
+    await pressControl('Save calibration');
     expect(stores.userData.getState().calibration?.points).toHaveLength(2);
-    warnSpy.mockRestore();
   });
 });

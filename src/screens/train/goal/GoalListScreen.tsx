@@ -33,7 +33,7 @@ export function GoalListScreen({ navigation }: TabScreenProps<'GoalList'>): Reac
         <GoalListItem key={goal.id} goal={goal} />
       ))}
       <Button
-        label={t('train.noGoal.find')}
+        label={t('common.chooseTarget')}
         variant="secondary"
         onPress={() => navigation.navigate('TargetsTab')}
       />

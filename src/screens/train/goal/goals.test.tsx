@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGoal, buildTest } from '../../../../dev/sample/records';
-import { press, pressInDialog, renderApp, typeText } from '../../../../dev/testing/renderApp';
+import {
+  pressControl,
+  pressInDialog,
+  renderApp,
+  typeText,
+} from '../../../../dev/testing/renderApp';
 
 const getActiveGoal = ({ stores }) => stores.userData.getState().activeGoal;
 
@@ -15,8 +20,8 @@ function renderWithGoals(...goals) {
 
 async function openEditor(goal = buildGoal()) {
   const app = await renderWithGoals(goal);
-  await press('Goals');
-  await press('Edit');
+  await pressControl('Goals');
+  await pressControl('Edit');
   return app;
 }
 
@@ -25,7 +30,7 @@ describe('goal editor', () => {
     const app = await openEditor(buildGoal('es-mossos-46-26-minimum-male'));
 
     await typeText('Stages', '9,5');
-    await press('Save goal');
+    await pressControl('Save goal');
 
     expect(getActiveGoal(app)).toMatchObject({ targetLevel: 10, targetShuttle: 6 });
   });
@@ -41,7 +46,7 @@ describe('goal editor', () => {
   it('warns about a target below the source', async () => {
     await openEditor();
 
-    await press('Decrease Shuttle');
+    await pressControl('Decrease Shuttle');
 
     expect(screen.getByText('Minimum to pass: 8.8.')).toBeOnTheScreen();
   });
@@ -49,9 +54,9 @@ describe('goal editor', () => {
   it('counts down to the chosen date on Train', async () => {
     await openEditor();
 
-    await press(/^Test date/);
+    await pressControl(/^Test date/);
     await typeText('Choose the test date', '2027-02-23');
-    await press('Save goal');
+    await pressControl('Save goal');
 
     expect(screen.getByText('41 days to go')).toBeOnTheScreen();
   });
@@ -59,9 +64,9 @@ describe('goal editor', () => {
   it('rejects a date in the past', async () => {
     await openEditor();
 
-    await press(/^Test date/);
+    await pressControl(/^Test date/);
     await typeText('Choose the test date', '2027-01-12');
-    await press('Save goal');
+    await pressControl('Save goal');
 
     expect(screen.getByText('Choose today or a later date.')).toBeOnTheScreen();
   });
@@ -71,7 +76,7 @@ describe('goal editor', () => {
     await typeText('Level', '9');
     services.faults.add('diskFull');
 
-    await press('Save goal');
+    await pressControl('Save goal');
     await pressInDialog('Close');
 
     expect(screen.getByLabelText('Level')).toHaveDisplayValue('9');
@@ -80,11 +85,11 @@ describe('goal editor', () => {
   it('saves a personal goal on the chosen test', async () => {
     const app = await renderWithGoals(buildGoal('es-mossos-46-26-minimum-male'));
 
-    await press('Set a personal goal on that test');
-    await press(/^20 m beep test ·/);
-    await press(/^PACER 20 m/);
+    await pressControl('Set a personal goal on that test');
+    await pressControl(/^20 m beep test ·/);
+    await pressControl(/^PACER 20 m/);
     await typeText('Laps', '42');
-    await press('Save goal');
+    await pressControl('Save goal');
 
     expect(getActiveGoal(app)).toMatchObject({
       profileId: null,
@@ -100,8 +105,8 @@ describe('goal list', () => {
     const earlierGoal = buildGoal('gb-police-officer');
     const app = await renderWithGoals(earlierGoal, buildGoal());
 
-    await press('Goals');
-    await press('Make active');
+    await pressControl('Goals');
+    await pressControl('Make active');
 
     expect(getActiveGoal(app).id).toBe(earlierGoal.id);
   });
@@ -109,8 +114,8 @@ describe('goal list', () => {
   it('deletes a goal after asking', async () => {
     await renderWithGoals(buildGoal());
 
-    await press('Goals');
-    await press(/^Delete goal/);
+    await pressControl('Goals');
+    await pressControl(/^Delete goal/);
     await pressInDialog('Delete');
 
     expect(screen.getByText('No goals yet')).toBeOnTheScreen();
@@ -142,7 +147,7 @@ describe('goal card', () => {
     goal.source.target = { level: 8, shuttle: 6 };
     const app = await renderWithGoals(goal);
 
-    await press('Update my goal');
+    await pressControl('Update my goal');
 
     expect(getActiveGoal(app)).toMatchObject({ id: goal.id, targetShuttle: 8 });
   });

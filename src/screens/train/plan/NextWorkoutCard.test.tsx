@@ -7,7 +7,7 @@ import {
   buildTestOn,
   buildTrainingWeek,
 } from '../../../../dev/sample/planScenarios';
-import { openTab, press, renderApp } from '../../../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { renderPlanApp } from '../../../../dev/testing/renderPlanApp';
 import { buildRhythm } from '../../../../dev/sample/records';
 
@@ -26,7 +26,7 @@ describe('NextWorkoutCard', () => {
     const history = [baselineTest, buildIntervalsOn(-4), buildRunOn(-2, 9)];
     const { stores } = await renderPlanApp(buildPlanGoal(41, undefined, -4), history);
 
-    await press(/^Start next workout · Beep Rhythm/);
+    await pressControl(/^Start next workout · Beep Rhythm/);
 
     expect(stores.recording.getState().phase).toEqual({ status: 'live', kind: 'beepRhythm' });
   });
@@ -35,7 +35,7 @@ describe('NextWorkoutCard', () => {
     const easyRun = buildRunOn(-2, 9, { eligible: false, gpsQuality: 'poor' });
     await renderPlanApp(buildPlanGoal(41, undefined, -4), [easyRun, buildRhythm()]);
 
-    await press(/^Start next workout · Formal Test/);
+    await pressControl(/^Start next workout · Formal Test/);
 
     expect(await screen.findByText(/maximal effort/)).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('NextWorkoutCard', () => {
   it('opens the goal editor when the due date has passed', async () => {
     await renderPlanApp(buildPlanGoal(-1, undefined, -30));
 
-    await press(/^Your test date has passed/);
+    await pressControl(/^Your test date has passed/);
 
     expect(await screen.findByLabelText('Save goal')).toBeOnTheScreen();
   });

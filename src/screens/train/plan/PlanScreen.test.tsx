@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlanGoal, buildRunOn, buildTestOn } from '../../../../dev/sample/planScenarios';
-import { press } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/renderApp';
 import { renderPlanApp } from '../../../../dev/testing/renderPlanApp';
 import { flushPromises } from '../../../../dev/testing/testServices';
 import type { Goal } from '../../../domain/goal';
@@ -11,7 +11,7 @@ const baselineTest = buildTestOn(-10, 7, 3);
 
 async function renderPlan(goal: Goal = buildPlanGoal(41), sessions: Session[] = [baselineTest]) {
   const app = await renderPlanApp(goal, sessions);
-  await press(/^Open your plan/);
+  await pressControl(/^Open your plan/);
   return app;
 }
 
@@ -65,7 +65,7 @@ describe('PlanScreen', () => {
   it('expands a future week to its workouts', async () => {
     await renderPlan();
 
-    await press(/^Week 4 · Test week/);
+    await pressControl(/^Week 4 · Test week/);
 
     expect(screen.getByLabelText('Formal Test · On a marked 20 m lane')).toBeOnTheScreen();
   });
@@ -89,10 +89,10 @@ describe('PlanScreen', () => {
   it('loads on Retry after the history could not be read', async () => {
     const { services } = await renderPlanApp(buildPlanGoal(41), [baselineTest]);
     services.faults.add('databaseUnreadable');
-    await press(/^Open your plan/);
+    await pressControl(/^Open your plan/);
 
     services.faults.clear();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Building towards 8.8')).toBeOnTheScreen();
   });
@@ -101,14 +101,14 @@ describe('PlanScreen', () => {
 describe('saving a workout as a practice', () => {
   async function openIntervals() {
     const app = await renderPlan();
-    await press(/^Intervals · \d/);
+    await pressControl(/^Intervals · \d/);
     return app;
   }
 
   it('stores the workout under the name of its week', async () => {
     const { stores } = await openIntervals();
 
-    await press('Save as practice');
+    await pressControl('Save as practice');
 
     expect(stores.userData.getState().practices).toMatchObject([
       {
@@ -133,10 +133,10 @@ describe('saving a workout as a practice', () => {
 
   it('is not offered again for a workout that is already saved', async () => {
     await openIntervals();
-    await press('Save as practice');
+    await pressControl('Save as practice');
 
-    await press('Close');
-    await press(/^Intervals · \d/);
+    await pressControl('Close');
+    await pressControl(/^Intervals · \d/);
 
     expect(screen.queryByLabelText('Save as practice')).toBeNull();
   });
@@ -145,7 +145,7 @@ describe('saving a workout as a practice', () => {
     const { services } = await openIntervals();
     services.faults.add('diskFull');
 
-    await press('Save as practice');
+    await pressControl('Save as practice');
 
     expect(await screen.findByText('That was not saved')).toBeOnTheScreen();
   });

@@ -43,7 +43,7 @@ export function PlanScreen({ navigation }: TabScreenProps<'Plan'>): ReactElement
         title={t('plan.noGoal.title')}
         message={t('plan.noGoal.message')}
         action={{
-          label: t('plan.noGoal.action'),
+          label: t('common.chooseTarget'),
           onPress: () => navigation.navigate('TargetsTab'),
         }}
       />

@@ -1,13 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPractice } from '../../../../dev/sample/records';
-import { press, pressInDialog, renderApp, typeText } from '../../../../dev/testing/renderApp';
+import {
+  pressControl,
+  pressInDialog,
+  renderApp,
+  typeText,
+} from '../../../../dev/testing/renderApp';
 
 const getPractices = ({ stores }) => stores.userData.getState().practices;
 
 async function openNewPractice(options) {
   const app = await renderApp({ goal: 'gb-scottish-fire', ...options });
-  await press('New');
+  await pressControl('New');
   return app;
 }
 
@@ -16,7 +21,7 @@ async function openStoredPractice(practice) {
     goal: 'gb-police-officer',
     seed: ({ userData }) => userData.getState().savePractice(practice),
   });
-  await press(/^Edit Level 8 repeats/);
+  await pressControl(/^Edit Level 8 repeats/);
   return app;
 }
 
@@ -24,7 +29,7 @@ it('lists a saved practice on Train', async () => {
   await openNewPractice();
 
   await typeText('Speed', '10,5');
-  await press('Save practice');
+  await pressControl('Save practice');
 
   expect(screen.getByText('6 × 1:00 at 5:43 min/km')).toBeOnTheScreen();
 });
@@ -32,7 +37,7 @@ it('lists a saved practice on Train', async () => {
 it('suggests the benchmark duration on a change to Steady', async () => {
   await openNewPractice();
 
-  await press('Steady');
+  await pressControl('Steady');
 
   expect(screen.getByLabelText('Work')).toHaveDisplayValue('490');
 });
@@ -41,7 +46,7 @@ it('keeps a typed speed on a change of mode', async () => {
   await openNewPractice();
   await typeText('Speed', '11');
 
-  await press('Steady');
+  await pressControl('Steady');
 
   expect(screen.getByLabelText('Speed')).toHaveDisplayValue('11');
 });
@@ -50,7 +55,7 @@ it('states the range in mph with imperial units', async () => {
   await openNewPractice({ locale: 'en-US' });
 
   await typeText('Speed', '16');
-  await press('Save practice');
+  await pressControl('Save practice');
 
   expect(screen.getByText('Enter a speed from 2.5 to 15.5 mph.')).toBeOnTheScreen();
 });
@@ -58,9 +63,9 @@ it('states the range in mph with imperial units', async () => {
 it('rejects a Beep Rhythm speed below level 1', async () => {
   await openNewPractice();
 
-  await press('Beep Rhythm');
+  await pressControl('Beep Rhythm');
   await typeText('Speed', '7');
-  await press('Save practice');
+  await pressControl('Save practice');
 
   expect(screen.getByText('Beeps start at level 1. Enter 8 km/h or more.')).toBeOnTheScreen();
 });
@@ -76,8 +81,8 @@ it('keeps the protocol of a Beep Rhythm practice that is edited under another go
   };
   const app = await openStoredPractice(practice);
 
-  await press('Increase Repeats');
-  await press('Save practice');
+  await pressControl('Increase Repeats');
+  await pressControl('Save practice');
 
   expect(getPractices(app)).toEqual([
     { ...practice, workout: { ...practice.workout, repeats: 7 } },
@@ -87,7 +92,7 @@ it('keeps the protocol of a Beep Rhythm practice that is edited under another go
 it('deletes a practice after asking', async () => {
   const app = await openStoredPractice(buildPractice());
 
-  await press('Delete practice');
+  await pressControl('Delete practice');
   await pressInDialog('Delete');
 
   expect(getPractices(app)).toEqual([]);

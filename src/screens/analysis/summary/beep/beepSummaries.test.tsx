@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_START_TIME_MS } from '../../../../../dev/fakes/manualClock';
 import { buildRhythm, buildTest } from '../../../../../dev/sample/records';
 import { HELD_WORKOUT } from '../../../../../dev/testing/beepSessions';
-import { openTab, press, renderApp, type RenderedApp } from '../../../../../dev/testing/renderApp';
+import {
+  openTab,
+  pressControl,
+  renderApp,
+  type RenderedApp,
+} from '../../../../../dev/testing/renderApp';
 import type { Session } from '../../../../domain/session';
 
 /** Stores `sessions` under the goal 8.8 and opens the newest. */
@@ -16,7 +21,7 @@ async function openSummary(...sessions: Session[]): Promise<RenderedApp> {
     },
   });
   await openTab('Analysis');
-  await press(/^(Direct test|Beep Rhythm) · .*Today/);
+  await pressControl(/^(Direct test|Beep Rhythm) · .*Today/);
   return app;
 }
 
@@ -42,10 +47,10 @@ describe('a test summary', () => {
   it('lowers a late result', async () => {
     await openSummary(buildTest());
 
-    await press(/^Tapped Stopped late/);
-    await press('Back a level');
-    await press('Back one shuttle');
-    await press('Lower to 6.9');
+    await pressControl(/^Tapped Stopped late/);
+    await pressControl('Back a level');
+    await pressControl('Back one shuttle');
+    await pressControl('Lower to 6.9');
 
     expect(screen.getByLabelText('6.9 · Level 6, shuttle 9 · 50 shuttles')).toBeOnTheScreen();
   });
@@ -53,18 +58,18 @@ describe('a test summary', () => {
   it('cannot step above the recorded result', async () => {
     await openSummary(buildTest());
 
-    await press(/^Tapped Stopped late/);
+    await pressControl(/^Tapped Stopped late/);
 
     expect(screen.getByLabelText('Forward one shuttle')).toBeDisabled();
   });
 
   it('keeps the result and says so when lowering cannot be saved', async () => {
     const { services } = await openSummary(buildTest());
-    await press(/^Tapped Stopped late/);
-    await press('Back one shuttle');
+    await pressControl(/^Tapped Stopped late/);
+    await pressControl('Back one shuttle');
     services.faults.add('diskFull');
 
-    await press('Lower to 7.2');
+    await pressControl('Lower to 7.2');
 
     expect(screen.getByText('That was not saved')).toBeOnTheScreen();
     expect(screen.getByText(/^Recorded: 7\.3/)).toBeOnTheScreen();

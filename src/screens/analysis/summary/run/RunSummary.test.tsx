@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRun, buildTrack } from '../../../../../dev/sample/records';
-import { press, renderApp } from '../../../../../dev/testing/renderApp';
+import { pressControl, renderApp } from '../../../../../dev/testing/renderApp';
 import type { RunSession } from '../../../../domain/session';
 
 /** Reaches the summary by saving `session` from the recovery prompt. */
@@ -11,7 +11,7 @@ async function openSummary(session: RunSession, locale?: string): Promise<void> 
     locale,
     seed: ({ recording }) => recording.getState().interruptSession(checkpoint),
   });
-  await press('Save partial');
+  await pressControl('Save partial');
 }
 
 it('shows the best six minutes of an eligible run', async () => {

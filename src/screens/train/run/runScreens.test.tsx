@@ -5,18 +5,19 @@ import { buildPractice } from '../../../../dev/sample/records';
 import {
   advanceTime,
   openTab,
-  press,
+  pressControl,
   pressInDialog,
   renderApp,
   type RenderedApp,
 } from '../../../../dev/testing/renderApp';
+import { COUNTDOWN_S } from '../../../domain/audio/cueTrack';
 
-const COUNTDOWN_MS = 5000;
+const COUNTDOWN_MS = COUNTDOWN_S * 1000;
 
 async function openRunSetup(location: LocationScenario, goal?: string): Promise<RenderedApp> {
   const app = await renderApp({ location, goal });
   await openTab('Train');
-  await press(/^Run · /);
+  await pressControl(/^Run · /);
   return app;
 }
 
@@ -27,7 +28,7 @@ async function startPractice(): Promise<RenderedApp> {
     seed: ({ userData }) => userData.getState().savePractice(practice),
   });
   await openTab('Train');
-  await press(`Start ${practice.name}`);
+  await pressControl(`Start ${practice.name}`);
   await advanceTime(app, 1000);
   await advanceTime(app, COUNTDOWN_MS);
   return app;
@@ -42,7 +43,7 @@ describe('run setup', () => {
 
   it('looks for a signal once access is granted', async () => {
     await openRunSetup('firstUse');
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText('Finding GPS')).toBeOnTheScreen();
   });
 
@@ -50,25 +51,35 @@ describe('run setup', () => {
     ['denied', 'Location is not allowed'],
     ['servicesOff', 'Location is off'],
     ['approximate', 'Location is approximate'],
-  ] as const)('explains %s location, with a link to the settings', async (location, title) => {
-    const { services } = await openRunSetup(location);
-    await press('Open Settings');
+  ] as const)('explains %s location', async (location, title) => {
+    await openRunSetup(location);
+
     expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(services.location.getSettingsOpenCount()).toBe(1);
   });
+
+  it.each(['denied', 'servicesOff', 'approximate'] as const)(
+    'links to the settings with %s location',
+    async (location) => {
+      const { services } = await openRunSetup(location);
+
+      await pressControl('Open Settings');
+
+      expect(services.location.getSettingsOpenCount()).toBe(1);
+    },
+  );
 
   it('offers the workouts of the active goal', async () => {
     const app = await openRunSetup('good', 'gb-scottish-fire');
     await advanceTime(app, 1000);
-    await press(/^Steady run/);
-    await press('Start run');
+    await pressControl(/^Steady run/);
+    await pressControl('Start run');
     expect(app.stores.run.getState().workout).toMatchObject({ mode: 'steady', workS: 490 });
   });
 
   it('turns GPS off when the countdown is cancelled', async () => {
     const { services } = await openRunSetup('good');
-    await press('Start anyway');
-    await press('Cancel');
+    await pressControl('Start anyway');
+    await pressControl('Cancel');
     expect(services.location.isWatching()).toBe(false);
   });
 });
@@ -91,7 +102,7 @@ describe('live run', () => {
   it('silences the haptic guide during a pause', async () => {
     const app = await startPractice();
     await advanceTime(app, 3000);
-    await press('Pause');
+    await pressControl('Pause');
     const pulseCount = app.services.haptics.pulses.length;
     await advanceTime(app, 3000);
     expect(pulseCount).toBeGreaterThan(0);
@@ -107,7 +118,7 @@ describe('live run', () => {
 
   it('goes on when the question after Stop is cancelled', async () => {
     const app = await startPractice();
-    await press('Stop');
+    await pressControl('Stop');
     await pressInDialog('Cancel');
     await advanceTime(app, 10_000);
     expect(screen.getByLabelText('0:10 time')).toBeOnTheScreen();
