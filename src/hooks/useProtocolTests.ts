@@ -5,12 +5,11 @@ import type { SqlConnection } from '../database/sqlConnection';
 import type { TestSession } from '../domain/session';
 import { useDatabaseQuery, type QueryResult } from './useDatabaseQuery';
 
-/** Returns the direct tests on one protocol, oldest first. A null `protocolId` has none. */
-export function useProtocolTests(protocolId: string | null): QueryResult<TestSession[]> {
+/** Returns the direct tests on one protocol, oldest first. */
+export function useProtocolTests(protocolId: string): QueryResult<TestSession[]> {
   return useDatabaseQuery(
     useCallback(
-      async (connection: SqlConnection) =>
-        protocolId === null ? [] : listProtocolTests(connection, protocolId),
+      (connection: SqlConnection) => listProtocolTests(connection, protocolId),
       [protocolId],
     ),
   );

@@ -5,9 +5,8 @@ import { DEFAULT_START_TIME_MS } from '../../../dev/fakes/manualClock';
 import { buildRhythm, buildRun, buildTest } from '../../../dev/sample/records';
 import { openTab, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { flushPromises } from '../../../dev/testing/testServices';
+import { DAY_MS } from '../../domain/calendar';
 import type { Session } from '../../domain/session';
-
-const DAY_MS = 86_400_000;
 
 async function openAnalysis(sessions: Session[], goal: string | null = 'gb-scottish-fire') {
   const app = await renderApp({

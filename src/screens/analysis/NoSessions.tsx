@@ -9,7 +9,7 @@ import { LevelProgressBars } from '../../components/LevelProgressBars';
 import { ListRow } from '../../components/ListRow';
 import { HISTORY_FILTERS } from '../../domain/history';
 import { useAppStore } from '../../hooks/useAppStore';
-import { getGoalProtocol } from '../../library/goalProtocol';
+import { getRhythmProtocol } from '../../library/requirements';
 
 const EVIDENCE_KINDS = HISTORY_FILTERS.filter((filter) => filter !== 'all');
 
@@ -23,7 +23,7 @@ export function NoSessions({ onStartTraining }: { onStartTraining: () => void })
         illustration={
           <View style={styles.bars}>
             <LevelProgressBars
-              protocol={getGoalProtocol(goal)}
+              protocol={getRhythmProtocol(goal)}
               score={null}
               goalLevel={goal?.targetLevel ?? 8}
               height={88}

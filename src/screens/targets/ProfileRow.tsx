@@ -10,8 +10,8 @@ import { type Profile } from '../../domain/profile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinFacts } from '../../i18n/joinFacts';
 import { describeProfile, describeSource } from '../../i18n/profileText';
-import { hasShortLane } from '../../library/goalProtocol';
 import { getProtocol } from '../../library/library';
+import { hasShortLane } from '../../library/shortLane';
 import { spacing } from '../../theme/tokens';
 
 interface ProfileRowProps {

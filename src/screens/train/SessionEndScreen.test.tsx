@@ -36,13 +36,14 @@ describe('the recovery prompt', () => {
     expect(screen.getByText('Your run was interrupted')).toBeOnTheScreen();
   });
 
-  it('resumes a run without the time since the kill', async () => {
+  it('resumes a run from its checkpoint, without the time since the kill', async () => {
     const app = await killAndRelaunch(await recordRun());
+    const { durationS } = app.stores.recording.getState().phase.checkpoint.session;
 
     await pressControl('Resume');
     await advanceTime(app, 10_000);
 
-    expect(screen.getByText('0:40')).toBeOnTheScreen();
+    expect(screen.getByText(`0:${Math.floor(durationS) + 10}`)).toBeOnTheScreen();
   });
 
   it('resumes a test as practice', async () => {

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { getSessionExactness } from '../../domain/goal';
 import { useAppStore } from '../../hooks/useAppStore';
-import { getGoalProtocol } from '../../library/goalProtocol';
+import { getRhythmProtocol } from '../../library/requirements';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { ActionTile } from './ActionTile';
@@ -24,7 +24,7 @@ import { PracticeList } from './practice/PracticeList';
 export function TrainScreen({ navigation }: TabScreenProps<'TrainHome'>): ReactElement {
   const { t } = useTranslation();
   const goal = useAppStore('userData', (state) => state.activeGoal);
-  const protocol = getGoalProtocol(goal);
+  const protocol = getRhythmProtocol(goal);
   const canTakeTest = getSessionExactness(goal, protocol) === 'EXACT';
   const openGoals = (): void => navigation.navigate('GoalList');
 

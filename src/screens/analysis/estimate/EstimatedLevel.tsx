@@ -9,7 +9,7 @@ import { Row } from '../../../components/Row';
 import type { EstimateResult } from '../../../domain/estimate';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
-import { hasShortLane } from '../../../library/goalProtocol';
+import { hasShortLane } from '../../../library/shortLane';
 import { spacing } from '../../../theme/tokens';
 import { describeBasis, describeGoalGap, describeLevel } from './estimateText';
 

@@ -19,8 +19,8 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { describeWorkout } from '../../../i18n/workoutText';
-import { getGoalProtocol } from '../../../library/goalProtocol';
 import { getProtocol } from '../../../library/library';
+import { getRhythmProtocol } from '../../../library/requirements';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActivityBadge } from './ActivityBadge';
 import { SoundCheck } from './SoundCheck';
@@ -72,7 +72,7 @@ function RisingRhythmForm(): ReactElement {
   const { status, startBeeps } = useBeepStart();
   const [levelText, setLevelText] = useState('1');
   const [haptic, setHaptic] = useState<HapticGuide>('off');
-  const protocol = getGoalProtocol(goal);
+  const protocol = getRhythmProtocol(goal);
   const exactness = getSessionExactness(goal, protocol);
   const stage = protocol.stages.find(({ level }) => level === parseDecimal(levelText));
 

@@ -16,7 +16,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { describeGoalTarget } from '../../../i18n/goalTargetText';
-import { getGoalProtocol } from '../../../library/goalProtocol';
+import { getRhythmProtocol } from '../../../library/requirements';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ActivityBadge } from './ActivityBadge';
 import { SoundCheck } from './SoundCheck';
@@ -29,7 +29,7 @@ export function TestSetupScreen({ navigation }: RootScreenProps<'TestSetup'>): R
   const goal = useAppStore('userData', (state) => state.activeGoal);
   const startTest = useAppStore('beep', (state) => state.startTest);
   const { status, startBeeps } = useBeepStart();
-  const protocol = getGoalProtocol(goal);
+  const protocol = getRhythmProtocol(goal);
   useScreenTitle(t('common.activity.formalTest'));
 
   if (getSessionExactness(goal, protocol) !== 'EXACT') {

@@ -23,7 +23,7 @@ import { convertSpeedFromKmh, convertSpeedToKmh } from '../../../domain/units';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinFacts } from '../../../i18n/joinFacts';
-import { getGoalProtocol } from '../../../library/goalProtocol';
+import { getRhythmProtocol } from '../../../library/requirements';
 import { CurrentCalibrationCard } from './CurrentCalibrationCard';
 
 interface SpeedsStepProps {
@@ -41,7 +41,7 @@ export function SpeedsStep({ initialSpeedsKmh, onChosen }: SpeedsStepProps): Rea
 
   const range = getSpeedRange(units);
   const unit = t(`common.units.${units}.speed`);
-  const protocol = getGoalProtocol(goal);
+  const protocol = getRhythmProtocol(goal);
   const initialSpeeds =
     initialSpeedsKmh?.map((speedKmh) => convertSpeedFromKmh(speedKmh, units)) ??
     suggestSpeeds(protocol, goal?.targetLevel ?? null, units);

@@ -13,7 +13,7 @@ import { getTarget } from '../../../domain/profile';
 import { countShuttles } from '../../../domain/score';
 import { getReachedScore } from '../../../domain/session';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useProtocolTests } from '../../../hooks/useProtocolTests';
+import { useLatestTest } from '../../../hooks/useLatestTest';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { getProtocol } from '../../../library/library';
@@ -25,9 +25,9 @@ export function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void })
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const testQuery = useProtocolTests(goal.protocolId);
-  const lastTest = testQuery.status === 'ready' ? testQuery.data.at(-1) : undefined;
-  const lastScore = lastTest ? getReachedScore(lastTest) : null;
+  const testQuery = useLatestTest(goal.protocolId);
+  const lastScore =
+    testQuery.status === 'ready' && testQuery.data ? getReachedScore(testQuery.data) : null;
   const protocol = getProtocol(goal.rhythmProtocolId);
   const target = getTarget(goal);
 

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useOpenSession } from '../../../hooks/useOpenSession';
 import { useToday } from '../../../hooks/useToday';
 import { joinFacts } from '../../../i18n/joinFacts';
-import { hasShortLane } from '../../../library/goalProtocol';
+import { hasShortLane } from '../../../library/shortLane';
 import { usePlanText } from './usePlanText';
 
 /** The session that the plan starts from, and the limits of that choice. */

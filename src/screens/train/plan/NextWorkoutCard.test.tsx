@@ -10,6 +10,7 @@ import {
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { renderPlanApp } from '../../../../dev/testing/renderPlanApp';
 import { buildRhythm } from '../../../../dev/sample/records';
+import { DAY_MS } from '../../../domain/calendar';
 
 const baselineTest = buildTestOn(-10, 7, 3);
 
@@ -57,7 +58,7 @@ describe('NextWorkoutCard', () => {
   it('moves to the next week when the app is opened seven days later', async () => {
     const { services } = await renderPlanApp(buildPlanGoal(41), [baselineTest]);
 
-    services.clock.shiftWallTime(7 * 86_400_000);
+    services.clock.shiftWallTime(7 * DAY_MS);
     act(() => services.appState.setForeground(true));
 
     expect(await screen.findByText('Week 2 of 6 · 0 of 3 done')).toBeOnTheScreen();

@@ -9,6 +9,7 @@ import {
   renderApp,
   type RenderedApp,
 } from '../../../../../dev/testing/renderApp';
+import { DAY_MS } from '../../../../domain/calendar';
 import type { Session } from '../../../../domain/session';
 
 /** Stores `sessions` under the goal 8.8 and opens the newest. */
@@ -27,7 +28,7 @@ async function openSummary(...sessions: Session[]): Promise<RenderedApp> {
 
 describe('a test summary', () => {
   it('compares the result with the previous test', async () => {
-    const startedAt = DEFAULT_START_TIME_MS - 7 * 86_400_000;
+    const startedAt = DEFAULT_START_TIME_MS - 7 * DAY_MS;
 
     await openSummary(buildTest({ startedAt, reachedLevel: 6, reachedShuttle: 7 }), buildTest());
 
