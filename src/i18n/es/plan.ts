@@ -16,7 +16,7 @@ export const plan: Translation<typeof english> = {
   pastWeeks: 'Semanas anteriores',
   progress: '{{doneCount}} de {{workoutCount}} hechos',
   target: 'Meta sugerida: {{target}}',
-  suggested: 'sugerido',
+  suggested: 'sugerida',
   sessionCount_one: '{{count}} sesión',
   sessionCount_other: '{{count}} sesiones',
   weekKind: { baseline: 'Semana inicial', taper: 'Semana suave', test: 'Semana de test' },
