@@ -58,6 +58,8 @@ test('the app requests nothing but its own bundled files', async ({ page, baseUR
   await openApp(page, { sample: 21 });
 
   await pressControl(page, /^Run ·/);
+  await getText(page, 'Finding GPS').waitFor();
+  await advanceTime(page, 2000);
   await pressControl(page, 'Start run');
   await advanceTime(page, 30_000);
   await stopRun(page);
