@@ -14,12 +14,25 @@ export function listProtocolTests(
 export async function findLatestTest(
   connection: SqlConnection,
   protocolId: string,
-  endMs = Number.MAX_SAFE_INTEGER,
+  endMs: number,
 ): Promise<TestSession | null> {
   const [test = null] = await selectSessions<TestSession>(
     connection,
     'WHERE protocol_id = ? AND started_at < ? ORDER BY started_at DESC, id DESC LIMIT 1',
     [protocolId, endMs],
+  );
+  return test;
+}
+
+/** Returns the latest test on `protocolId` that was not interrupted, or null. */
+export async function findLatestCompletedTest(
+  connection: SqlConnection,
+  protocolId: string,
+): Promise<TestSession | null> {
+  const [test = null] = await selectSessions<TestSession>(
+    connection,
+    'WHERE protocol_id = ? AND interrupted = 0 ORDER BY started_at DESC, id DESC LIMIT 1',
+    [protocolId],
   );
   return test;
 }

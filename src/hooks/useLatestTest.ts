@@ -1,16 +1,16 @@
 import { useCallback } from 'react';
 
-import { findLatestTest } from '../database/protocolTests';
+import { findLatestCompletedTest } from '../database/protocolTests';
 import type { SqlConnection } from '../database/sqlConnection';
 import type { TestSession } from '../domain/session';
 import { useDatabaseQuery, type QueryResult } from './useDatabaseQuery';
 
-/** The data is the latest direct test on `protocolId`, or null when there is none. */
+/** The data is the latest uninterrupted test on `protocolId`, or null when there is none. */
 export function useLatestTest(protocolId: string | null): QueryResult<TestSession | null> {
   return useDatabaseQuery(
     useCallback(
       async (connection: SqlConnection) =>
-        protocolId === null ? null : findLatestTest(connection, protocolId),
+        protocolId === null ? null : findLatestCompletedTest(connection, protocolId),
       [protocolId],
     ),
   );

@@ -71,6 +71,7 @@ export const analysis = {
     estimatesSteady: 'Allowing for turns, your estimate after the latest run was {{last}}.',
     estimatesChanged: 'Allowing for turns, your estimate went from {{first}} to {{last}}.',
     otherTests: 'Squares are other tests, whose levels cannot be compared: {{names}}.',
+    generalGoal: 'Your organizer’s recording may differ from the test that you took.',
     noGoalLine: 'Your goal is not drawn, because its test may use different speeds.',
   },
   distance: {
@@ -89,6 +90,8 @@ export const analysis = {
       'You are {{gap}} slower than the pace that suggests the level of your goal, {{target}}.',
     faster:
       'You are {{gap}} faster than the pace that suggests the level of your goal, {{target}}. Only a real test can confirm it.',
+    justSlower:
+      'You are less than a second short of the pace that suggests the level of your goal, {{target}}.',
     equal:
       'You match the pace that suggests the level of your goal, {{target}}. Only a real test can confirm it.',
     noGoal: 'Set a goal to compare your runs with its readiness pace.',

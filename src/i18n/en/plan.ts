@@ -66,6 +66,8 @@ export const plan = {
     maintaining: {
       title: 'Holding your level',
       test: 'Your test was at or above {{goal}}, so these weeks keep that fitness up.',
+      similarTest:
+        'These weeks keep up the fitness of your last test. Your organizer’s recording may differ, so that test does not show {{goal}} on theirs.',
       run: 'Your running puts the workouts at the level of your goal, so they stay there. Only a shuttle test can show your level.',
     },
     outOfReach: {

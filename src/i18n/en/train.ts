@@ -9,7 +9,7 @@ export const train = {
     shuttlesToGo_one: '{{count}} shuttle to go',
     shuttlesToGo_other: '{{count}} shuttles to go',
     reached: 'Target reached in that test',
-    noTest: 'No direct test yet',
+    noTest: 'No completed test yet',
     practiceOnly: 'GENERAL timing, for practice',
   },
   noGoal: {

@@ -78,6 +78,7 @@ export const analysis: Translation<typeof english> = {
     estimatesSteady: 'Contando los giros, tu estimación tras la última carrera fue de {{last}}.',
     estimatesChanged: 'Contando los giros, tu estimación ha pasado de {{first}} a {{last}}.',
     otherTests: 'Los cuadrados son otros tests, cuyos niveles no son comparables: {{names}}.',
+    generalGoal: 'El audio de tu organizador puede ser distinto del test que hiciste.',
     noGoalLine: 'Tu objetivo no se dibuja porque su test puede usar otras velocidades.',
   },
   distance: {
@@ -96,6 +97,8 @@ export const analysis: Translation<typeof english> = {
     slower: 'Vas {{gap}} más despacio que el ritmo que apunta al nivel de tu objetivo, {{target}}.',
     faster:
       'Vas {{gap}} más deprisa que el ritmo que apunta al nivel de tu objetivo, {{target}}. Solo un test real puede confirmarlo.',
+    justSlower:
+      'Te falta menos de un segundo para el ritmo que apunta al nivel de tu objetivo, {{target}}.',
     equal:
       'Igualas el ritmo que apunta al nivel de tu objetivo, {{target}}. Solo un test real puede confirmarlo.',
     noGoal: 'Fija un objetivo para comparar tus carreras con su ritmo de preparación.',
@@ -111,7 +114,7 @@ export const analysis: Translation<typeof english> = {
       laps: 'Unos {{level}}',
       stages: 'Unos {{level}}',
     },
-    lowerLevel: 'Con los giros puede ser más bien de {{level}}.',
+    lowerLevel: 'Con los giros puede quedarse en {{level}}.',
     belowGoal_one: 'Queda {{count}} nivel por debajo de tu objetivo de {{target}}.',
     belowGoal_other: 'Queda {{count}} niveles por debajo de tu objetivo de {{target}}.',
     atGoal: 'Queda cerca de tu objetivo de {{target}}: en un test podrías llegar o no.',

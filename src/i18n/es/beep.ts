@@ -3,7 +3,10 @@ import type { Translation } from '../translation';
 
 export const beep: Translation<typeof english> = {
   goal: 'Tu objetivo: {{score}}',
-  goalReached: { formalTest: 'Objetivo alcanzado', beepRhythm: 'Ha sonado tu tramo objetivo' },
+  goalReached: {
+    formalTest: 'Objetivo alcanzado',
+    beepRhythm: 'Los pitidos han llegado a tu objetivo',
+  },
   toGoal_one: 'A {{count}} tramo del objetivo',
   toGoal_other: 'A {{count}} tramos del objetivo',
   shuttles_one: 'tramo',
@@ -100,6 +103,10 @@ export const beep: Translation<typeof english> = {
     aboveGoal_one: '{{count}} tramo por encima del objetivo',
     aboveGoal_other: '{{count}} tramos por encima del objetivo',
     same: 'Igual que la última vez',
+    topScoreTitle: '¿Corriste hasta el final?',
+    topScoreMessage:
+      'Los pitidos terminaron sin que tocaras «He parado», así que esta es la marca máxima.',
+    topScoreAction: 'Indicar mi último tramo',
     partialTitle: 'Este test se interrumpió',
     partialMessage: 'Es el último tramo antes de la interrupción. Quizá puedas hacer más.',
     note: 'Una medición directa que has registrado tú. No es un resultado oficial y nunca influye en tu estimación.',

@@ -72,6 +72,8 @@ export const plan: Translation<typeof english> = {
     maintaining: {
       title: 'Mantén tu nivel',
       test: 'En tu test llegaste al menos a {{goal}}, así que estas semanas mantienen esa forma.',
+      similarTest:
+        'Estas semanas mantienen la forma de tu último test. El audio de tu organizador puede ser distinto, así que ese test no demuestra {{goal}} en el suyo.',
       run: 'Tus carreras sitúan los entrenamientos al nivel de tu objetivo, y ahí se quedan. Solo un test de ida y vuelta puede mostrar tu nivel.',
     },
     outOfReach: {

@@ -12,7 +12,7 @@ export const train: Translation<typeof english> = {
     shuttlesToGo_one: 'Falta {{count}} tramo',
     shuttlesToGo_other: 'Faltan {{count}} tramos',
     reached: 'Marca alcanzada en ese test',
-    noTest: 'Aún sin test directo',
+    noTest: 'Aún sin test completo',
     practiceOnly: 'Protocolo GENERAL, para practicar',
   },
   noGoal: {

@@ -172,3 +172,33 @@ describe('the pace card', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+describe('results beside the goal', () => {
+  it('spell out level and shuttle when the goal counts stages', async () => {
+    await openAnalysis([buildTest()], 'es-mossos-46-26-minimum-male');
+
+    expect(await screen.findByText(/^Latest test: Level 7, shuttle 3/)).toBeOnTheScreen();
+  });
+
+  it('have no goal line when every test is on another protocol', async () => {
+    await openAnalysis([buildTest()], 'us-air-force-hamr-male-under-25');
+
+    expect(await screen.findByLabelText(/^Level over time/)).toHaveAccessibleName(
+      'Level over time',
+    );
+  });
+
+  it('say that the recording of a GENERAL goal may differ', async () => {
+    await openAnalysis([buildTest()], 'gb-british-army-most-roles');
+
+    expect(await screen.findByText(/recording may differ from the test/)).toBeOnTheScreen();
+  });
+
+  it('do not call a pace that only rounds to the readiness pace a match', async () => {
+    await openAnalysis([buildRun({ bestSustainedSpeedKmh: 3600 / 260 })]);
+
+    await pressControl('Runs');
+
+    expect(await screen.findByText(/less than a second short/)).toBeOnTheScreen();
+  });
+});

@@ -70,8 +70,9 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
   const targets = series.flatMap((entry) => entry.targets);
   // Laps and stages belong to one protocol, so a chart of several protocols counts in levels.
   const notation = trend.scale && !trend.otherTests.length ? trend.scale.notation : 'levelShuttle';
+  const hasOnlyOtherTests = trend.otherTests.length > 0 && !trend.tests && !trend.estimates.length;
   const reference =
-    goal && trend.goalPosition !== null
+    goal && trend.goalPosition !== null && !hasOnlyOtherTests
       ? {
           value: trend.goalPosition,
           meaning: t(`common.targetMeaning.${getTargetMeaning(goal)}`),
@@ -82,11 +83,12 @@ export function LevelChartCard({ records, shows, footer }: LevelChartCardProps):
   const protocol = trend.scale?.protocol ?? getProtocol(DEFAULT_PROTOCOL_ID);
 
   const title = t(`analysis.level.title.${notation}`);
-  const testText = describeTests(trend, t, formatter);
+  const testText = describeTests(trend, goal?.notation, t, formatter);
   const estimateText = describeEstimates(trend, t);
   const notes = [
     targets.length === 0 ? t('analysis.level.empty') : (testText ?? estimateText),
     describeOtherTests(trend, t, formatter),
+    reference && trend.tests && goal?.exactness === 'GENERAL' && t('analysis.level.generalGoal'),
     goal?.protocolId === null && t('analysis.level.noGoalLine'),
   ].filter(Boolean);
   const legendKinds = LEGEND_KINDS.filter((kind) => series.some((entry) => entry.kind === kind));

@@ -2,13 +2,14 @@ import type { TFunction } from 'i18next';
 
 import { getCalendarDate } from '../../../domain/calendar';
 import type { LevelTrend, TestPoint } from '../../../domain/levelTrend';
-import { countShuttles } from '../../../domain/score';
+import { countShuttles, type Notation } from '../../../domain/score';
 import type { Formatter } from '../../../i18n/formatter';
 import { describeLevel } from '../estimate/estimateText';
 
 /** Returns the latest completed test and its change since the first plotted one, or null. */
 export function describeTests(
   { scale, tests }: LevelTrend,
+  goalNotation: Notation | undefined,
   t: TFunction,
   formatter: Formatter,
 ): string | null {
@@ -18,7 +19,10 @@ export function describeTests(
   const { protocol, notation } = scale;
   const formatDate = ({ startedAt }: TestPoint): string =>
     formatter.formatDate(getCalendarDate(startedAt));
-  const score = formatter.formatScore(protocol, last.score, notation).text;
+  const isAmbiguous = notation === 'levelShuttle' && goalNotation === 'stages';
+  const score = isAmbiguous
+    ? formatter.formatLevelShuttle(last.score)
+    : formatter.formatScore(protocol, last.score, notation).text;
   if (first === last) return t('analysis.level.oneTest', { score, date: formatDate(last) });
 
   const change = countShuttles(protocol, last.score) - countShuttles(protocol, first.score);

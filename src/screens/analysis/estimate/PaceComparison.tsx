@@ -35,11 +35,15 @@ function describePaceGap(
   const target = describeTarget(goal, t, formatter);
   const bestSpeedKmh = basis?.bestRun.bestSustainedSpeedKmh ?? 0;
   if (bestSpeedKmh === 0) return t('analysis.pace.meaning', { target });
+  const readinessSpeedKmh = getReadinessSpeedKmh(goal);
   // The paces are rounded first, so that the gap is the difference of the two figures shown.
   const gapS =
     Math.round(calculatePaceS(bestSpeedKmh, units)) -
-    Math.round(calculatePaceS(getReadinessSpeedKmh(goal), units));
-  if (gapS === 0) return t('analysis.pace.equal', { target });
+    Math.round(calculatePaceS(readinessSpeedKmh, units));
+  if (gapS === 0) {
+    const isSlower = bestSpeedKmh < readinessSpeedKmh;
+    return t(isSlower ? 'analysis.pace.justSlower' : 'analysis.pace.equal', { target });
+  }
   const gap = `${formatDuration(Math.abs(gapS))} ${t(`common.units.${units}.pace`)}`;
   return t(gapS > 0 ? 'analysis.pace.slower' : 'analysis.pace.faster', { gap, target });
 }

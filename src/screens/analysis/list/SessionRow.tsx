@@ -10,6 +10,7 @@ import { Row } from '../../../components/Row';
 import { getCalendarDate, type CalendarDate } from '../../../domain/calendar';
 import type { HistoryFilter } from '../../../domain/history';
 import type { Session } from '../../../domain/session';
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useOpenSession } from '../../../hooks/useOpenSession';
 import { joinFacts } from '../../../i18n/joinFacts';
@@ -30,9 +31,15 @@ export const SessionRow = memo(function SessionRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openSession = useOpenSession();
+  const goalNotation = useAppStore('userData', (state) => state.activeGoal?.notation);
   const { icon, tone } = EVIDENCE_STYLES[session.kind];
   const title = t(`common.evidence.${session.kind}`);
-  const { value, isDuration, meaning } = describeSession(session, filter, t, formatter);
+  const { value, isDuration, meaning } = describeSession(
+    session,
+    { filter, goalNotation },
+    t,
+    formatter,
+  );
   const subtitle = joinFacts([
     formatter.formatDay(getCalendarDate(session.startedAt), today),
     session.interrupted && t('common.summary.interrupted'),

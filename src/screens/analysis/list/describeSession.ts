@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatDuration } from '../../../domain/duration';
 import type { HistoryFilter } from '../../../domain/history';
+import type { Notation } from '../../../domain/score';
 import { getReachedScore, type RunSession, type Session } from '../../../domain/session';
 import type { Formatter } from '../../../i18n/formatter';
 import { joinFacts } from '../../../i18n/joinFacts';
@@ -36,7 +37,7 @@ function describeRun(
 /** Only a direct test has a score as its value. Under `estimate`, a run shows its best pace. */
 export function describeSession(
   session: Session,
-  filter: HistoryFilter,
+  { filter, goalNotation }: { filter: HistoryFilter; goalNotation: Notation | undefined },
   t: TFunction,
   formatter: Formatter,
 ): SessionDescription {
@@ -44,10 +45,12 @@ export function describeSession(
     case 'formalTest': {
       const protocol = getProtocol(session.protocolId);
       const score = getReachedScore(session);
+      // Beside a goal in stages, "6.7" alone would read as a count of stages.
+      const needsLevel = session.notation !== 'levelShuttle' || goalNotation === 'stages';
       return {
         value: formatter.formatScore(protocol, score, session.notation).text,
         meaning: joinFacts([
-          session.notation !== 'levelShuttle' && formatter.formatLevelShuttle(score),
+          needsLevel && formatter.formatLevelShuttle(score),
           t('analysis.meaning.formalTest', { shuttleM: protocol.shuttleM }),
         ]),
       };

@@ -25,7 +25,8 @@ export function GoalCard({ goal, onPress }: { goal: Goal; onPress: () => void })
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const testQuery = useLatestTest(goal.protocolId);
+  // The organizer of a GENERAL goal may use another recording, so no test measures it.
+  const testQuery = useLatestTest(goal.exactness === 'EXACT' ? goal.protocolId : null);
   const lastScore =
     testQuery.status === 'ready' && testQuery.data ? getReachedScore(testQuery.data) : null;
   const protocol = getProtocol(goal.rhythmProtocolId);

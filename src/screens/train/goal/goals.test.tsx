@@ -123,9 +123,9 @@ describe('goal list', () => {
 });
 
 describe('goal card', () => {
-  function renderWithTest(test) {
+  function renderWithTest(test, goal = 'gb-scottish-fire') {
     return renderApp({
-      goal: 'gb-scottish-fire',
+      goal,
       seed: ({ recording }) => recording.getState().saveSession({ session: test, track: [] }),
     });
   }
@@ -139,7 +139,19 @@ describe('goal card', () => {
   it('ignores a test on another protocol', async () => {
     await renderWithTest(buildTest({ protocolId: 'uk-police-15m' }));
 
-    expect(screen.getByText('No direct test yet')).toBeOnTheScreen();
+    expect(screen.getByText('No completed test yet')).toBeOnTheScreen();
+  });
+
+  it('ignores an interrupted test', async () => {
+    await renderWithTest(buildTest({ interrupted: true }));
+
+    expect(screen.getByText('No completed test yet')).toBeOnTheScreen();
+  });
+
+  it('does not measure a GENERAL goal by a test on its table', async () => {
+    await renderWithTest(buildTest(), 'gb-british-army-most-roles');
+
+    expect(screen.getByText('GENERAL timing, for practice')).toBeOnTheScreen();
   });
 
   it('updates a goal to the changed requirement on request', async () => {

@@ -14,7 +14,7 @@ import { compareTest, findTestGoal } from '../../../../domain/beep/testResult';
 import { formatDuration } from '../../../../domain/duration';
 import { getTarget } from '../../../../domain/profile';
 import { getStage } from '../../../../domain/protocol';
-import { countShuttles } from '../../../../domain/score';
+import { compareScores, countShuttles, getTopScore } from '../../../../domain/score';
 import { getReachedScore, type TestSession } from '../../../../domain/session';
 import { useAppStore } from '../../../../hooks/useAppStore';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -57,14 +57,28 @@ export function TestSummary({ test }: { test: TestSession }): ReactElement {
   const { isBest, shuttleChange } = compareTest(test, protocol, query.data);
   const toGoalCount = goal ? countShuttles(protocol, getTarget(goal)) - shuttleCount : Infinity;
   const isGoalReached = toGoalCount <= 0;
+  // The protocol's end saves the top score, also when the runner stopped and never tapped.
+  const isTopScore = compareScores(score, getTopScore(protocol)) === 0;
+  const titleKey = isTopScore ? 'recorded' : getTitleKey(test, isGoalReached, isBest);
   const topSpeed = formatter.formatSpeed(getStage(protocol, score.level).speedKmh);
   return (
     <>
       <SummaryHeading
         session={test}
-        title={t(`beep.testSummary.title.${getTitleKey(test, isGoalReached, isBest)}`)}
+        title={t(`beep.testSummary.title.${titleKey}`)}
         detail={formatter.formatProtocolName(protocol)}
       />
+      {isTopScore && (
+        <Notice
+          kind="warning"
+          title={t('beep.testSummary.topScoreTitle')}
+          message={t('beep.testSummary.topScoreMessage')}
+          action={{
+            label: t('beep.testSummary.topScoreAction'),
+            onPress: () => setIsLowering(true),
+          }}
+        />
+      )}
       <Card style={styles.resultCard}>
         <ScoreFigure protocol={protocol} score={score} notation={test.notation} isLarge />
         {shuttleChange !== null && <ShuttleChange change={shuttleChange} />}

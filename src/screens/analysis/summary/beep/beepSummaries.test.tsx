@@ -35,6 +35,12 @@ describe('a test summary', () => {
     expect(await screen.findByText('6 shuttles more than last time')).toBeOnTheScreen();
   });
 
+  it('asks whether a test that ended by itself was run to the end', async () => {
+    await openSummary(buildTest({ reachedLevel: 21, reachedShuttle: 16 }));
+
+    expect(await screen.findByText('Did you run to the very end?')).toBeOnTheScreen();
+  });
+
   it.each([
     [7, '1 shuttle to your goal'],
     [8, 'Exactly on your goal'],
