@@ -42,6 +42,10 @@ describe('the baseline of a plan', () => {
     expect(getBaseline([buildRunOn(-1, 14)])?.score).toEqual({ level: 8, shuttle: 1 });
   });
 
+  it('is never above the goal when it comes from a run', () => {
+    expect(getBaseline([buildRunOn(-1, 24)])?.score).toEqual({ level: 8, shuttle: 8 });
+  });
+
   it('maps a run to the rhythm protocol of a goal that has no protocol of its own', () => {
     const { baseline } = createActivePlan(generalGoal, [buildRunOn(-1, 8.7)]);
 

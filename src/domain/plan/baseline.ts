@@ -2,7 +2,7 @@ import { convertToShuttleSpeedKmh } from '../benchmark';
 import { addDays, getDayStartMs, type CalendarDate } from '../calendar';
 import { findLevelForSpeed } from '../estimate';
 import type { Protocol } from '../protocol';
-import { isScoreInProtocol, type Score } from '../score';
+import { compareScores, isScoreInProtocol, type Score } from '../score';
 import { getReachedScore, type RunSession, type Session, type TestSession } from '../session';
 import { INTRODUCTORY_SPEED_KMH } from './workouts';
 
@@ -37,14 +37,22 @@ export function findTestBaseline(protocol: Protocol, sessions: Session[]): Basel
   return session ? { source: 'test', session, score: getReachedScore(session) } : null;
 }
 
-/** Returns the best six minutes of `sessions`, as the first shuttle of the level they suggest. */
-export function findRunBaseline(protocol: Protocol, sessions: Session[]): Baseline | null {
+/**
+ * Returns the best six minutes of `sessions`, as the first shuttle of the level they suggest. A run
+ * is no measurement, so the score is at most `goalScore`.
+ */
+export function findRunBaseline(
+  protocol: Protocol,
+  goalScore: Score,
+  sessions: Session[],
+): Baseline | null {
   const runs = sessions.filter(isBaselineRun);
   const speedKmh = Math.max(...runs.map((run) => run.bestSustainedSpeedKmh ?? 0));
   const session = runs.findLast((run) => run.bestSustainedSpeedKmh === speedKmh);
   if (!session) return null;
   const level = findLevelForSpeed(protocol, convertToShuttleSpeedKmh(speedKmh));
-  const score = { level: level ?? 1, shuttle: 1 };
+  const runScore = { level: level ?? 1, shuttle: 1 };
+  const score = compareScores(runScore, goalScore) > 0 ? goalScore : runScore;
   return { source: 'run', session, score, speedKmh, isBelowLevel1: level === null };
 }
 
@@ -61,11 +69,12 @@ export function selectRecentSessions(
 /** Returns what a plan that begins on `date` starts from: a recent test, else a recent run. */
 export function findBaseline(
   protocol: Protocol,
+  goalScore: Score,
   sessions: Session[],
   date: CalendarDate,
 ): Baseline | null {
   return (
     findTestBaseline(protocol, selectRecentSessions(sessions, date, MAX_TEST_AGE_DAYS)) ??
-    findRunBaseline(protocol, selectRecentSessions(sessions, date, MAX_RUN_AGE_DAYS))
+    findRunBaseline(protocol, goalScore, selectRecentSessions(sessions, date, MAX_RUN_AGE_DAYS))
   );
 }

@@ -36,6 +36,12 @@ describe('completed workouts', () => {
     expect(listDoneTypes(getPlan([run], 1))).toEqual(['easyRun']);
   });
 
+  it('take a short open run as the hard 6-minute run, not as the easy run', () => {
+    const run = buildRunOn(0, 12, { durationS: 395 });
+
+    expect(listDoneTypes(createActivePlan(generalGoal, [run], 0))).toEqual(['sixMinuteRun']);
+  });
+
   it('include a time-only run', () => {
     const run = buildRunOn(1, 9, { distanceM: null, gpsQuality: 'none', eligible: false });
 

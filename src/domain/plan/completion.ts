@@ -7,6 +7,8 @@ import type { Prescription, WorkoutType } from './workouts';
 
 /** A shorter run or practice is a false start. */
 const MIN_TRAINING_S = 180;
+/** A shorter open run is more likely a hard effort than an easy one. */
+const MIN_OPEN_EASY_RUN_S = 600;
 export const FINAL_REST_DAYS = 2;
 
 /** `session` is the recorded session that completes the workout. */
@@ -19,9 +21,8 @@ export function isTrainingSession(session: Session): boolean {
 function isEasyRun(session: Session): boolean {
   if (session.kind !== 'run') return false;
   const { workout } = session;
-  return (
-    workout.mode === 'open' || (workout.mode === 'steady' && workout.workS > SUSTAINED_WINDOW_S)
-  );
+  if (workout.mode === 'open') return session.durationS >= MIN_OPEN_EASY_RUN_S;
+  return workout.mode === 'steady' && workout.workS > SUSTAINED_WINDOW_S;
 }
 
 function matchesWorkout(session: Session, type: WorkoutType, protocol: Protocol): boolean {

@@ -57,13 +57,14 @@ function clampScore(score: Score, minScore: Score, maxScore: Score): Score {
 /** A test always replaces the baseline. A run replaces only a run, and only to raise the plan. */
 function findNewBaseline(
   protocol: Protocol,
+  goalScore: Score,
   sessions: Session[],
   baseline: Baseline | null,
   target: Score | null,
 ): Baseline | null {
   const testBaseline = findTestBaseline(protocol, sessions);
   if (testBaseline || baseline?.source === 'test') return testBaseline;
-  const runBaseline = findRunBaseline(protocol, sessions);
+  const runBaseline = findRunBaseline(protocol, goalScore, sessions);
   if (!runBaseline || !target) return runBaseline;
   return compareScores(runBaseline.score, target) > 0 ? runBaseline : null;
 }
@@ -78,6 +79,7 @@ export function replayWeek(
   previousProgress: Progress | null,
   isCurrentWeek: boolean,
 ): WeekOutcome {
+  const goalScore = getTarget(goal);
   const startMs = getDayStartMs(week.startDate);
   const endMs = getDayStartMs(addDays(week.endDate, 1));
   const weekSessions = sessions.filter(
@@ -93,16 +95,22 @@ export function replayWeek(
   const progress =
     previousProgress && !isAfterBreak
       ? previousProgress
-      : createProgress(findBaseline(protocol, earlierSessions, week.startDate));
+      : createProgress(findBaseline(protocol, goalScore, earlierSessions, week.startDate));
 
   const raiseScore = (score: Score): Score =>
-    calculateNextTarget(protocol, score, getTarget(goal), week.remainingWeekCount);
+    calculateNextTarget(protocol, score, goalScore, week.remainingWeekCount);
   const repeatedTarget = week.remainingWeekCount > 0 ? progress?.deferredTarget : null;
   const target = progress && (repeatedTarget ?? raiseScore(progress.score));
   const outcome = { week, target, isTargetRepeated: false, trainingSessions };
 
   const laterSessions = weekSessions.filter(({ startedAt }) => startedAt >= cutoffMs);
-  const baseline = findNewBaseline(protocol, laterSessions, progress?.baseline ?? null, target);
+  const baseline = findNewBaseline(
+    protocol,
+    goalScore,
+    laterSessions,
+    progress?.baseline ?? null,
+    target,
+  );
   if (baseline) {
     // The week's own target moves only as far as the new baseline requires.
     const revisedTarget = target && clampScore(target, baseline.score, raiseScore(baseline.score));

@@ -46,11 +46,14 @@ function describeOutlook(
         title: t('plan.outlook.building.title', { goal }),
         message: t('plan.outlook.building.message'),
       };
-    case 'maintaining':
+    case 'maintaining': {
+      const testKey = allowsFormalTest(plan.goal, plan.protocol) ? 'test' : 'similarTest';
+      const key = baseline?.source === 'test' ? testKey : 'run';
       return {
         title: t('plan.outlook.maintaining.title'),
-        message: t(`plan.outlook.maintaining.${baseline?.source ?? 'run'}`, { goal }),
+        message: t(`plan.outlook.maintaining.${key}`, { goal }),
       };
+    }
     case 'outOfReach':
       return {
         title: t('plan.outlook.outOfReach.title', {
