@@ -15,7 +15,7 @@ async function recordRun(page: Page, speedKmh: number, durationS: number) {
   await pressControl(page, 'Done');
 }
 
-test('a fresh install shows "No sessions yet" and no demo data', async ({ page }) => {
+test('acceptance 1: a fresh install shows "No sessions yet" and no demo data', async ({ page }) => {
   await openApp(page);
 
   await openTab(page, 'Analysis');
@@ -24,7 +24,7 @@ test('a fresh install shows "No sessions yet" and no demo data', async ({ page }
   await expect(getControl(page, /^(Direct test|Run|Beep Rhythm) · \d/)).toHaveCount(0);
 });
 
-test('two eligible runs give a low-confidence estimate, and deleting one recomputes it', async ({
+test('acceptance 8: two eligible runs give a low-confidence estimate, and deleting one recomputes it', async ({
   page,
 }) => {
   test.slow();

@@ -54,7 +54,9 @@ test('a newcomer sets 8.8, stops a test at 7.3, and finds it after a restart', a
   await expect(getControl(page, /^Direct test · 7\.3 · Today/)).toBeVisible();
 });
 
-test('a test stopped at 7.3 is a direct test in Analysis, and no estimate', async ({ page }) => {
+test('acceptance 11: a test stopped at 7.3 is a direct test in Analysis, and no estimate', async ({
+  page,
+}) => {
   test.slow();
   await openApp(page, FIRE_GOAL);
   await playTestTo(page, AFTER_7_3_S);
@@ -75,6 +77,23 @@ test('a test stopped at 7.3 is a direct test in Analysis, and no estimate', asyn
         .read((connection) => connection.getAllAsync('SELECT * FROM estimates', [])),
     ),
   ).toEqual([]);
+});
+
+test('a double tap on Start does not cancel the countdown', async ({ page }) => {
+  await openApp(page, FIRE_GOAL);
+  await openTestSetup(page);
+  await pressControl(page, TEST_START_LABEL);
+
+  // Tapping from inside the page keeps the second tap within a frame of the new screen.
+  await page.waitForFunction(() => {
+    const bounds = document.querySelector('[aria-label="Cancel"]')?.getBoundingClientRect();
+    if (!bounds) return false;
+    document.elementFromPoint(bounds.x + bounds.width / 2, bounds.y + bounds.height / 2).click();
+    return true;
+  });
+  await advanceTime(page, 7000);
+
+  await expect(getText(page, 'Shuttle 1 of 7')).toBeVisible();
 });
 
 test('a killed test can be saved at its last completed shuttle', async ({ page }) => {

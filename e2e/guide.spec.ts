@@ -33,7 +33,9 @@ async function startGuidedRun(page: Page, guide: string, speedKmh: number) {
   await startGuidedPractice(page, speedKmh);
 }
 
-test('a Personal Guide calibrated at 9 to 12 km/h pauses at a target of 14', async ({ page }) => {
+test('acceptance 6: a Personal Guide calibrated at 9 to 12 km/h pauses at a target of 14', async ({
+  page,
+}) => {
   await openApp(page);
   await openPracticeBuilder(page);
   await pressControl(page, 'Personal');

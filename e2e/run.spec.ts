@@ -12,7 +12,9 @@ import {
 } from './support/app';
 import { openRunSetup, startOpenRun, startPractice, stopRun } from './support/run';
 
-test('with location denied, a run records time only and is not eligible', async ({ page }) => {
+test('acceptance 7: with location denied, a run records time only and is not eligible', async ({
+  page,
+}) => {
   await openApp(page, { location: 'firstUseDenied' });
   await openRunSetup(page);
   await pressControl(page, 'Continue');

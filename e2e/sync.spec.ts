@@ -19,7 +19,9 @@ function getWatchRuns(page: Page) {
   return page.getByLabel(/^Run · .* · Watch$/).filter({ visible: true });
 }
 
-test('an offline watch run that is delivered twice is listed once', async ({ page }) => {
+test('acceptance 10: an offline watch run that is delivered twice is listed once', async ({
+  page,
+}) => {
   await openApp(page, { watch: 'waiting' });
   await openTab(page, 'Analysis');
   await expect(getText(page, 'No sessions yet')).toBeVisible();

@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
+import { FOOTER_TOUCH_DELAY_MS } from '../../src/components/ScreenFooter';
 import type { Stores } from '../../src/stores/createStores';
 import { getLaunchStore } from '../../src/stores/launchStore';
 import { FakeDialogHost } from '../fakes/dialog';
@@ -53,6 +54,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
 /** Presses the control whose accessibility label is, or matches, `label`. */
 export async function pressControl(label: string | RegExp): Promise<void> {
   const [control] = await screen.findAllByLabelText(label);
+  act(() => jest.advanceTimersByTime(FOOTER_TOUCH_DELAY_MS));
   fireEvent.press(control);
   await act(flushPromises);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View, type Role } from 'react-native';
 
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useHasLargeText, useIsNarrowLayout } from '../hooks/useLayoutSize';
 import { joinFacts } from '../i18n/joinFacts';
 import { PALETTES, type Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
@@ -30,15 +30,16 @@ function RowContent({
   accessory,
 }: RowContentProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
   return (
     <>
       {icon && !hasLargeText && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
-        {value !== undefined && hasLargeText && <AppText variant="metricSmall">{value}</AppText>}
+        {value !== undefined && isNarrow && <AppText variant="metricSmall">{value}</AppText>}
         {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
       </View>
-      {value !== undefined && !hasLargeText && (
+      {value !== undefined && !isNarrow && (
         <AppText variant="metricSmall" align="right" style={styles.value}>
           {value}
         </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useHasLargeText } from '../hooks/useLayoutSize';
 import type { ColorRole } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';

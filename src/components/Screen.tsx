@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_GUTTER, spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps {
   children: ReactNode;
@@ -42,16 +43,7 @@ export function Screen({ children, footer, isScrollable = true }: ScreenProps): 
         ) : (
           children
         )}
-        {footer && (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.footer}
-            contentContainerStyle={styles.footerContent}
-          >
-            {footer}
-          </ScrollView>
-        )}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -64,7 +56,4 @@ export const pageStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.md },
-  // A footer with a notice can outgrow a small screen at a large text size.
-  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
-  footerContent: { gap: spacing.sm, paddingHorizontal: PAGE_GUTTER, paddingVertical: spacing.md },
 });

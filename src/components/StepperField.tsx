@@ -4,13 +4,13 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { parseDecimal } from '../domain/decimal';
 import { useFormatter } from '../hooks/useFormatter';
+import { useIsNarrowLayout } from '../hooks/useLayoutSize';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { fonts } from '../theme/typography';
 import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
-import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 const MAX_INPUT_LENGTH = 12;
@@ -43,6 +43,7 @@ export function StepperField({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const buttonStyle = [styles.button, { backgroundColor: colors.inset }];
 
   function changeBy(offset: number): void {
@@ -53,8 +54,8 @@ export function StepperField({
 
   return (
     <View style={styles.field}>
-      <Row isSpread>
-        <View style={styles.labels}>
+      <View style={[styles.content, !isNarrow && styles.inline]}>
+        <View style={!isNarrow && styles.fill}>
           <AppText variant="headline">{label}</AppText>
           {hint !== undefined && (
             <AppText variant="caption" color="textSecondary">
@@ -83,6 +84,7 @@ export function StepperField({
             inputAccessoryViewButtonLabel={t('common.done')}
             style={[
               styles.input,
+              isNarrow && styles.fill,
               { color: colors.text, borderColor: error ? colors.primary : colors.border },
             ]}
           />
@@ -94,7 +96,7 @@ export function StepperField({
             <Icon name="add" />
           </Touchable>
         </View>
-      </Row>
+      </View>
       {error !== undefined && <FieldError message={error} />}
     </View>
   );
@@ -102,7 +104,9 @@ export function StepperField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, paddingVertical: spacing.md },
-  labels: { flexGrow: 1, maxWidth: '100%' },
+  content: { gap: spacing.sm },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   controls: { flexDirection: 'row', gap: spacing.xs },
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   input: {

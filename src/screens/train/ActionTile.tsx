@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TouchableCard } from '../../components/Card';
 import { IconTile, type IconName } from '../../components/Icon';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useHasLargeText } from '../../hooks/useLayoutSize';
 import { joinFacts } from '../../i18n/joinFacts';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
