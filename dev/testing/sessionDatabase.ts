@@ -1,5 +1,5 @@
 import { migrateDatabase } from '../../src/database/migrations';
-import { saveSession } from '../../src/database/sessions';
+import { saveSessionRecords } from '../../src/database/sessionRecords';
 import type { SqlConnection } from '../../src/database/sqlConnection';
 import type { Session } from '../../src/domain/session';
 import { createSqlJsConnection, openSqlJsDatabase } from './sqlJsConnection';
@@ -8,6 +8,7 @@ import { createSqlJsConnection, openSqlJsDatabase } from './sqlJsConnection';
 export async function openSessionDatabase(sessions: readonly Session[]): Promise<SqlConnection> {
   const connection = createSqlJsConnection(await openSqlJsDatabase());
   await migrateDatabase(connection);
-  for (const session of sessions) await saveSession(connection, session, 'local');
+  const records = sessions.map((session) => ({ session, track: [] }));
+  await saveSessionRecords(connection, records, 'phone');
   return connection;
 }

@@ -1,14 +1,10 @@
 import { buildRunOn, buildTestOn, getSessionTimeMs } from '../../dev/sample/planScenarios';
-import { createTestServices } from '../../dev/testing/testServices';
+import { openSessionDatabase } from '../../dev/testing/sessionDatabase';
 import type { Session } from '../domain/session';
-import { migrateDatabase } from './migrations';
 import { listPlanHistory } from './planHistory';
-import { saveSession } from './sessions';
 
 async function listHistoryFromDay0(sessions: Session[]) {
-  const { connection } = await createTestServices();
-  await migrateDatabase(connection);
-  for (const session of sessions) await saveSession(connection, session, 'local');
+  const connection = await openSessionDatabase(sessions);
   return listPlanHistory(connection, 'msft-20m-8-0', getSessionTimeMs(0));
 }
 

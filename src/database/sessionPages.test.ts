@@ -1,7 +1,7 @@
 import { buildRhythm, buildRun, buildTest } from '../../dev/sample/records';
 import { openSessionDatabase } from '../../dev/testing/sessionDatabase';
 import { createPageReader } from './sessionPages';
-import { saveSession } from './sessions';
+import { mergeSessionRecord } from './sessionRecords';
 
 const FIRST_TWO = { filter: 'all', revision: 0, rowCount: 2 } as const;
 
@@ -44,7 +44,11 @@ describe('createPageReader', () => {
     const connection = await openSessionDatabase(buildRuns([2, 1]));
     const readPages = createPageReader();
     await readPages(connection, FIRST_TWO);
-    await saveSession(connection, buildRun({ startedAt: 3 }), 'local');
+    await mergeSessionRecord(
+      connection,
+      { session: buildRun({ startedAt: 3 }), track: [] },
+      'phone',
+    );
 
     const { sessions } = await readPages(connection, { ...FIRST_TWO, revision: 1 });
 

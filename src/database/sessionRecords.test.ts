@@ -1,7 +1,12 @@
 import { buildRhythm, buildRun, buildTest, buildTrack } from '../../dev/sample/records';
 import { createSqlJsConnection, openSqlJsDatabase } from '../../dev/testing/sqlJsConnection';
 import { openDatabase } from './database';
-import { findSessionRecord, mergeSessionRecord, mergeTombstone } from './sessionRecords';
+import {
+  findSessionRecord,
+  mergeSessionRecord,
+  mergeTombstone,
+  saveSessionRecords,
+} from './sessionRecords';
 
 let connection;
 
@@ -24,6 +29,14 @@ it.each([buildRun(), buildRhythm(), buildTest({ reachedShuttle: 10 })])(
     expect(await findSession(session)).toEqual(session);
   },
 );
+
+it('stores every record of several batches', async () => {
+  const records = Array.from({ length: 201 }, () => ({ session: buildTest(), track: [] }));
+
+  await saveSessionRecords(connection, records, 'phone');
+
+  expect(await connection.getAllAsync('SELECT id FROM sessions', [])).toHaveLength(201);
+});
 
 it('stores an unknown goal and practice as null', async () => {
   const run = buildRun({ goalId: 'unknown', practiceId: 'unknown' });

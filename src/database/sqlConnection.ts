@@ -27,17 +27,30 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Inserts `row`, or updates the row that has the same value in its first column, the key. */
-export async function upsertRow(
+/**
+ * Inserts `rows` in one statement, updating each row that has the same value in its first column,
+ * the key. Every row must have the same columns in the same order.
+ */
+export async function upsertRows(
+  connection: SqlConnection,
+  table: string,
+  rows: readonly Record<string, SqlValue>[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  const assignments = columns.slice(1).map((column) => `${column} = excluded.${column}`);
+  await connection.runAsync(
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${rows.map(() => placeholders).join(', ')}
+     ON CONFLICT (${columns[0]}) DO UPDATE SET ${assignments.join(', ')}`,
+    rows.flatMap((row) => Object.values(row)),
+  );
+}
+
+export function upsertRow(
   connection: SqlConnection,
   table: string,
   row: Record<string, SqlValue>,
 ): Promise<void> {
-  const columns = Object.keys(row);
-  const assignments = columns.slice(1).map((column) => `${column} = excluded.${column}`);
-  await connection.runAsync(
-    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-     ON CONFLICT (${columns[0]}) DO UPDATE SET ${assignments.join(', ')}`,
-    Object.values(row),
-  );
+  return upsertRows(connection, table, [row]);
 }

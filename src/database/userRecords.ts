@@ -3,7 +3,7 @@ import type { UserRecords } from '../domain/userRecords';
 import { listCalibrations, mergeCalibration } from './calibrations';
 import { listGoals, saveGoal } from './goals';
 import { listPractices, savePractice } from './practices';
-import { mergeSessionRecord, mergeTombstone } from './sessionRecords';
+import { mergeTombstone, saveSessionRecords } from './sessionRecords';
 import { selectSessions } from './sessions';
 import type { SqlConnection } from './sqlConnection';
 
@@ -116,6 +116,6 @@ export async function restoreUserRecords(
   for (const goal of changes.goals) await saveGoal(connection, goal);
   for (const practice of changes.practices) await savePractice(connection, practice);
   for (const calibration of changes.calibrations) await mergeCalibration(connection, calibration);
-  for (const record of changes.sessions) await mergeSessionRecord(connection, record, 'phone');
+  await saveSessionRecords(connection, changes.sessions, 'phone');
   for (const tombstone of changes.tombstones) await mergeTombstone(connection, tombstone, 'phone');
 }

@@ -26,8 +26,7 @@ export async function mergeWatchMessage(
   await connection.runAsync('INSERT OR IGNORE INTO received_watch_ids VALUES (?)', [message.id]);
   switch (message.type) {
     case 'session':
-      await mergeSessionRecord(connection, message.record, 'watch');
-      return;
+      return mergeSessionRecord(connection, message.record, 'watch');
     case 'deletion':
       return mergeTombstone(connection, message.record, 'watch');
     case 'calibration':

@@ -76,18 +76,33 @@ export type SessionKind = Session['kind'];
  * One point per 5 s of a run: active seconds, cumulative metres, latitude and longitude.
  * Watch runs have null coordinates.
  */
-const trackPointSchema = z.tuple([
-  z.number().nonnegative(),
-  z.number().nonnegative(),
-  z.number().min(-90).max(90).nullable(),
-  z.number().min(-180).max(180).nullable(),
-]);
-export type TrackPoint = z.infer<typeof trackPointSchema>;
+export type TrackPoint = [
+  activeS: number,
+  distanceM: number,
+  latitude: number | null,
+  longitude: number | null,
+];
+
+function isInRange(value: unknown, min: number, max: number): boolean {
+  return typeof value === 'number' && value >= min && value <= max;
+}
+
+// A backup holds half a million points, for which a zod tuple is several times slower.
+function isTrackPoint(point: unknown): point is TrackPoint {
+  return (
+    Array.isArray(point) &&
+    point.length === 4 &&
+    isInRange(point[0], 0, Number.MAX_VALUE) &&
+    isInRange(point[1], 0, Number.MAX_VALUE) &&
+    (point[2] === null || isInRange(point[2], -90, 90)) &&
+    (point[3] === null || isInRange(point[3], -180, 180))
+  );
+}
 
 /** A session with its track. The track is empty unless the session is a run with a distance. */
 export const sessionRecordSchema = z.object({
   session: sessionSchema,
-  track: z.array(trackPointSchema),
+  track: z.custom<TrackPoint[]>((track) => Array.isArray(track) && track.every(isTrackPoint)),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
