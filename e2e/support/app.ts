@@ -37,9 +37,15 @@ export async function setFault(page: Page, fault: string, isActive = true) {
   await page.evaluate(`turnline.fakes.faults.${isActive ? 'add' : 'delete'}('${fault}')`);
 }
 
-/** Returns the visible control with this accessibility label. Covered screens stay in the DOM. */
+/** Covered screens and tabs stay in the DOM, hidden from assistive technology. */
+const UNCOVERED = ':not([aria-hidden="true"] *)';
+
 export function getControl(page: Page, label: string | RegExp): Locator {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+  return page
+    .getByLabel(label, { exact: true })
+    .and(page.locator(UNCOVERED))
+    .filter({ visible: true })
+    .last();
 }
 
 export function getText(page: Page, text: string | RegExp): Locator {

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { openTab, pressControl } from './app';
 
@@ -17,12 +17,11 @@ export async function exportBackup(page: Page): Promise<string> {
 }
 
 export async function pickBackup(page: Page, text: string) {
+  const path = test.info().outputPath('turnline-backup-2027-01-13.json');
+  await writeFile(path, text);
   const fileChooser = page.waitForEvent('filechooser');
   await pressControl(page, 'Choose a file');
-  const name = 'turnline-backup-2027-01-13.json';
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+  await (await fileChooser).setFiles(path);
 }
 
 export async function deleteAllData(page: Page) {
