@@ -35,12 +35,12 @@ export const common: Translation<typeof english> = {
   shuttleCount_other: '{{count}} tramos',
   lane: 'Pista de {{shuttleM}} m',
   protocols: {
-    'msft-20m-8-0': 'Test de pitidos de 20 m',
-    'msft-20m-8-5': 'Test de pitidos de 20 m (inicio a 8,5 km/h)',
-    'pacer-20m': 'PACER de 20 m',
-    'pacer-15m': 'PACER de 15 m',
-    'uk-police-15m': 'Test de 15 m de la policía británica',
-    'leger-20m-minute': 'Course Navette de 20 m (periodos de un minuto)',
+    'msft-20m-8-0': 'Test de pitidos de 20\u00a0m',
+    'msft-20m-8-5': 'Test de pitidos de 20\u00a0m (inicio a 8,5 km/h)',
+    'pacer-20m': 'PACER de 20\u00a0m',
+    'pacer-15m': 'PACER de 15\u00a0m',
+    'uk-police-15m': 'Test de 15\u00a0m de la policía británica',
+    'leger-20m-minute': 'Course Navette de 20\u00a0m (periodos de un minuto)',
   },
   exactness: { EXACT: 'EXACTO', GENERAL: 'GENERAL' },
   targetMeaning: {

@@ -8,14 +8,10 @@ import { AppText } from '../../../components/AppText';
 import { Card, RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { QueryFallback } from '../../../components/QueryFallback';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
-import type { Goal } from '../../../domain/goal';
 import type { PlanWorkout } from '../../../domain/plan/completion';
-import type { ActivePlan } from '../../../domain/plan/plan';
-import { useAppStore } from '../../../hooks/useAppStore';
-import { usePlan } from '../../../hooks/usePlan';
+import type { ActivePlan, Plan } from '../../../domain/plan/plan';
 import { joinFacts } from '../../../i18n/joinFacts';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens';
@@ -27,19 +23,10 @@ import { WORKOUT_STYLES } from './workoutStyles';
 
 type TrainNavigation = TabScreenProps<'TrainHome'>['navigation'];
 
-/** The week's progress and its next workout. Renders nothing without an active goal. */
-export function NextWorkoutCard(): ReactElement | null {
-  const goal = useAppStore('userData', (state) => state.activeGoal);
-  return goal && <GoalPlanCard goal={goal} />;
-}
-
-function GoalPlanCard({ goal }: { goal: Goal }): ReactElement {
+/** The week's progress and its next workout. */
+export function NextWorkoutCard({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<TrainNavigation>();
-  const query = usePlan(goal);
-  if (query.status !== 'ready') return <QueryFallback query={query} />;
-
-  const plan = query.data;
   if (plan.phase === 'datePassed') {
     return (
       <RowCard>
@@ -47,7 +34,7 @@ function GoalPlanCard({ goal }: { goal: Goal }): ReactElement {
           icon="calendar"
           title={t('plan.phase.datePassed.title')}
           subtitle={t('plan.changeDate')}
-          onPress={() => navigation.navigate('GoalEditor', { goalId: goal.id })}
+          onPress={() => navigation.navigate('GoalEditor', { goalId: plan.goal.id })}
         />
       </RowCard>
     );
