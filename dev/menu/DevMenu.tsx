@@ -15,7 +15,7 @@ import { FAULTS, type Fault } from '../fakes/faults';
 import { LOCATION_SCENARIOS } from '../fakes/location';
 import { PEDOMETER_SCENARIOS } from '../fakes/pedometer';
 import { WATCH_SCENARIOS } from '../fakes/watch';
-import { loadSampleData, TYPICAL_SESSION_COUNT } from '../sample/loadSampleData';
+import { addSampleHistory, TYPICAL_SESSION_COUNT } from '../sample/loadSampleData';
 
 const OPTION_GROUPS = [
   { name: 'time', values: TIME_MODES.filter((mode) => mode !== 'manual') },
@@ -27,7 +27,7 @@ const OPTION_GROUPS = [
 /** A tab on the right edge that opens sample data, time scaling and fault injection. */
 export function DevMenu({ runtime }: { runtime: DevRuntime }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const close = (): void => setIsOpen(false);
+  const closeMenu = (): void => setIsOpen(false);
   return (
     <>
       <Pressable
@@ -38,8 +38,8 @@ export function DevMenu({ runtime }: { runtime: DevRuntime }): ReactElement {
       >
         <View style={styles.handle} />
       </Pressable>
-      <Modal visible={isOpen} presentationStyle="pageSheet" onRequestClose={close}>
-        <DevMenuContent runtime={runtime} onClose={close} />
+      <Modal visible={isOpen} presentationStyle="pageSheet" onRequestClose={closeMenu}>
+        <DevMenuContent runtime={runtime} onClose={closeMenu} />
       </Modal>
     </>
   );
@@ -57,7 +57,7 @@ function DevMenuContent(props: { runtime: DevRuntime; onClose: () => void }): Re
 
   async function loadHistory(): Promise<void> {
     if (!stores) return;
-    await loadSampleData(stores.userData, services.clock, { sample: TYPICAL_SESSION_COUNT });
+    await addSampleHistory(stores.userData, services.clock, TYPICAL_SESSION_COUNT);
     props.onClose();
   }
 
@@ -72,7 +72,7 @@ function DevMenuContent(props: { runtime: DevRuntime; onClose: () => void }): Re
       <RowCard>
         <ListRow
           title="Load sample history"
-          subtitle="Needs an app with no goal"
+          subtitle="Sessions, practices and a calibration"
           onPress={() => void loadHistory()}
         />
         <ListRow title="Interrupt audio" subtitle="Needs time 10 or 60" onPress={interruptAudio} />

@@ -1,7 +1,7 @@
 import { mergeCalibration } from '../../src/database/calibrations';
 import { saveGoal } from '../../src/database/goals';
 import { savePractice } from '../../src/database/practices';
-import { mergeSessionRecord } from '../../src/database/sessionRecords';
+import { saveSessionRecords } from '../../src/database/sessionRecords';
 import { addDays, getCalendarDate } from '../../src/domain/calendar';
 import type { Clock } from '../../src/services/clock';
 import type { UserDataStore } from '../../src/stores/userDataStore';
@@ -17,27 +17,37 @@ export interface SampleOptions {
   sample?: number;
 }
 
-/** Stores sample data, unless there is a goal already. */
+/** Adds `sessionCount` sessions towards the active goal, or towards a new dated goal. */
+export function addSampleHistory(
+  userData: UserDataStore,
+  clock: Clock,
+  sessionCount: number,
+  profileId?: string,
+): Promise<void> {
+  const { activeGoal, commit } = userData.getState();
+  const nowMs = clock.getWallTimeMs();
+  const dueDate = addDays(getCalendarDate(nowMs), 41);
+  const goal = activeGoal ?? buildGoal(profileId, { dueDate, createdAt: nowMs });
+  const steadyWorkout = { mode: 'steady', targetSpeedKmh: 10.13, workS: 490 } as const;
+  return commit(async (connection) => {
+    await saveGoal(connection, goal);
+    await savePractice(connection, buildPractice());
+    await savePractice(connection, buildPractice({ name: 'Goal pace', workout: steadyWorkout }));
+    await mergeCalibration(connection, buildCalibration({ createdAt: nowMs, updatedAt: nowMs }));
+    await saveSessionRecords(connection, buildHistory(goal, sessionCount, nowMs), 'phone');
+  });
+}
+
+/** Stores what `options` ask for, unless there is a goal already, as there is after a reload. */
 export async function loadSampleData(
   userData: UserDataStore,
   clock: Clock,
   { goal: profileId, sample: sessionCount }: SampleOptions,
 ): Promise<void> {
-  const { goals, commit } = userData.getState();
-  if (goals.length > 0 || (profileId === undefined && sessionCount === undefined)) return;
-  const nowMs = clock.getWallTimeMs();
-  const dueDate = sessionCount === undefined ? null : addDays(getCalendarDate(nowMs), 41);
-  const goal = buildGoal(profileId, { dueDate, createdAt: nowMs });
-
-  await commit(async (connection) => {
-    await saveGoal(connection, goal);
-    if (sessionCount === undefined) return;
-    const steadyWorkout = { mode: 'steady', targetSpeedKmh: 10.14, workS: 490 } as const;
-    await savePractice(connection, buildPractice());
-    await savePractice(connection, buildPractice({ name: 'Goal pace', workout: steadyWorkout }));
-    await mergeCalibration(connection, buildCalibration({ createdAt: nowMs, updatedAt: nowMs }));
-    for (const record of buildHistory(goal, sessionCount, nowMs)) {
-      await mergeSessionRecord(connection, record, 'phone');
-    }
-  });
+  if (userData.getState().goals.length > 0) return;
+  if (sessionCount !== undefined) {
+    await addSampleHistory(userData, clock, sessionCount, profileId);
+  } else if (profileId !== undefined) {
+    await userData.getState().saveGoal(buildGoal(profileId, { createdAt: clock.getWallTimeMs() }));
+  }
 }
