@@ -13,13 +13,13 @@ async function filterSpanishWomen(page) {
   await searchProfiles(page, 'mossos');
 }
 
-test('filters and search list only the matching profiles', async ({ page }) => {
+test('acceptance 2: filters and search list only the matching profiles', async ({ page }) => {
   await filterSpanishWomen(page);
 
   await expect(getProfileRows(page)).toHaveText(Array(3).fill(/Mossos d'Esquadra.*Women/));
 });
 
-test('Clear restores every profile', async ({ page }) => {
+test('acceptance 2: Clear restores every profile', async ({ page }) => {
   await filterSpanishWomen(page);
 
   await pressControl(page, 'Clear');
@@ -28,7 +28,7 @@ test('Clear restores every profile', async ({ page }) => {
   await expect(getText(page, '135 profiles')).toBeVisible();
 });
 
-test('a search with no hits leads to a prefilled mail', async ({ page }) => {
+test('acceptance 3: a search with no hits leads to a prefilled mail', async ({ page }) => {
   await searchProfiles(page, 'Ertzaintza');
   await getText(page, 'No matching profile').waitFor();
 
@@ -44,7 +44,7 @@ test('a search with no hits leads to a prefilled mail', async ({ page }) => {
   );
 });
 
-test('a profile with a protocol shows its benchmark', async ({ page }) => {
+test('acceptance 4: a profile with a protocol shows its benchmark', async ({ page }) => {
   await openProfile(page, 'scottish fire');
 
   await expect(getText(page, 'As a normal run').locator('../..')).toContainText(
@@ -52,7 +52,7 @@ test('a profile with a protocol shows its benchmark', async ({ page }) => {
   );
 });
 
-test('a practice is prefilled from its profile', async ({ page }) => {
+test('acceptance 5: a practice is prefilled from its profile', async ({ page }) => {
   await openProfile(page, 'scottish fire');
 
   await pressControl(page, 'Build custom practice');
@@ -60,7 +60,7 @@ test('a practice is prefilled from its profile', async ({ page }) => {
   await expect(getControl(page, 'Speed')).toHaveValue('12');
 });
 
-test('a speed of 30 is rejected with a message', async ({ page }) => {
+test('acceptance 5: a speed of 30 is rejected with a message', async ({ page }) => {
   await openProfile(page, 'scottish fire');
   await pressControl(page, 'Build custom practice');
 
@@ -88,7 +88,7 @@ test.describe('with a GENERAL goal', () => {
     await pressControl(page, 'Save goal');
   });
 
-  test('Formal Test is disabled with its reason', async ({ page }) => {
+  test('acceptance 9: Formal Test is disabled with its reason', async ({ page }) => {
     await expect(getControl(page, 'Formal Test · Needs EXACT timing')).toBeDisabled();
   });
 

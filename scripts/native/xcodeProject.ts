@@ -20,7 +20,7 @@ export function readPlist(path: string): Record<string, unknown> {
   return plist.parse(readFileSync(path, 'utf8'));
 }
 
-function unquote(value: unknown): string {
+function removeQuotes(value: unknown): string {
   return IOSConfig.XcodeUtils.unquote(String(value));
 }
 
@@ -50,15 +50,15 @@ export function readXcodeTarget(projectRoot: string, targetName: string): XcodeT
   });
 
   return {
-    getBuildSetting: (name) => unquote(release.buildSettings[name]),
+    getBuildSetting: (name) => removeQuotes(release.buildSettings[name]),
     listPhaseFiles: (name) =>
       listReferences(target, 'buildPhases')
         .filter(({ comment }) => comment === name)
         .flatMap(({ value }) => listReferences(getObject(value), 'files'))
-        .map(({ value }) => unquote(getObject(getObject(value).fileRef).path)),
+        .map(({ value }) => removeQuotes(getObject(getObject(value).fileRef).path)),
     listDependencyNames: () =>
       listReferences(target, 'dependencies').map(({ value }) =>
-        unquote(getObject(getObject(value).target).name),
+        removeQuotes(getObject(getObject(value).target).name),
       ),
     listSynchronizedDirectories: () =>
       listReferences(target, 'fileSystemSynchronizedGroups').flatMap(({ value: groupId }) =>
@@ -66,7 +66,7 @@ export function readXcodeTarget(projectRoot: string, targetName: string): XcodeT
           .filter((parent) =>
             listReferences(parent, 'children').some(({ value }) => value === groupId),
           )
-          .map((parent) => join(unquote(parent.path), unquote(getObject(groupId).path))),
+          .map((parent) => join(removeQuotes(parent.path), removeQuotes(getObject(groupId).path))),
       ),
   };
 }

@@ -10,7 +10,7 @@ async function failAfterSaving(connection) {
 }
 
 let sqlite;
-const connect = () => openDatabase(createSqlJsConnection(sqlite));
+const openTestDatabase = () => openDatabase(createSqlJsConnection(sqlite));
 
 beforeEach(async () => {
   sqlite = await openSqlJsDatabase();
@@ -18,13 +18,13 @@ beforeEach(async () => {
 
 it('keeps stored rows when it is opened again', async () => {
   const goal = buildGoal();
-  await (await connect()).transact((connection) => saveGoal(connection, goal));
+  await (await openTestDatabase()).transact((connection) => saveGoal(connection, goal));
 
-  expect(await (await connect()).execute(listGoals)).toEqual([goal]);
+  expect(await (await openTestDatabase()).execute(listGoals)).toEqual([goal]);
 });
 
 it('rolls back a transaction that throws', async () => {
-  const database = await connect();
+  const database = await openTestDatabase();
 
   await expect(database.transact(failAfterSaving)).rejects.toThrow('failure inside');
 
@@ -32,7 +32,7 @@ it('rolls back a transaction that throws', async () => {
 });
 
 it('keeps a concurrent write out of a failing transaction', async () => {
-  const database = await connect();
+  const database = await openTestDatabase();
   const goal = buildGoal();
 
   await Promise.allSettled([
@@ -46,13 +46,13 @@ it('keeps a concurrent write out of a failing transaction', async () => {
 it('refuses a newer database', async () => {
   sqlite.exec('PRAGMA user_version = 999');
 
-  await expect(connect()).rejects.toBeInstanceOf(NewerDatabaseError);
+  await expect(openTestDatabase()).rejects.toBeInstanceOf(NewerDatabaseError);
 });
 
 it('leaves no table behind when a migration fails', async () => {
   sqlite.exec('CREATE TABLE checkpoints (id)');
 
-  await expect(connect()).rejects.toThrow('already exists');
+  await expect(openTestDatabase()).rejects.toThrow('already exists');
 
   expect(sqlite.exec('SELECT name FROM sqlite_schema')[0].values).toEqual([['checkpoints']]);
 });

@@ -27,7 +27,7 @@ const sessionId = fc.constantFrom(...createIdPool(10));
 const revision = fc.integer({ min: 1, max: 3 });
 const device = fc.constantFrom('phone', 'watch');
 /** JSON has no negative zero. */
-const decimal = (min: number, max: number) =>
+const createDecimalArbitrary = (min: number, max: number) =>
   fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 
 const sessionFields = {
@@ -41,15 +41,15 @@ const sessionFields = {
   updatedAt: revision,
 };
 const trackPoint = fc.tuple(
-  decimal(0, 3600),
-  decimal(0, 9000),
-  decimal(-90, 90),
-  decimal(-180, 180),
+  createDecimalArbitrary(0, 3600),
+  createDecimalArbitrary(0, 9000),
+  createDecimalArbitrary(-90, 90),
+  createDecimalArbitrary(-180, 180),
 );
 const runFields = fc.record({
   ...sessionFields,
   gpsQuality: fc.constantFrom('good', 'poor'),
-  bestSustainedSpeedKmh: fc.option(decimal(1, 30)),
+  bestSustainedSpeedKmh: fc.option(createDecimalArbitrary(1, 30)),
 });
 const runRecord = fc.record({
   session: runFields.map((run) => buildRun({ ...run, eligible: !findIneligibilityReason(run) })),

@@ -4,7 +4,7 @@ import { CHUNK_BYTES, createWavHeader, loadSoundBank, renderWav } from './wav';
 
 const BYTES_PER_SECOND = 16_000;
 
-async function render(cues: Cue[]): Promise<Buffer> {
+async function renderCues(cues: Cue[]): Promise<Buffer> {
   const chunks = renderWav({ durationS: 60, cues, isLooped: false }, await readBundledSounds());
   return Buffer.concat(Array.from(chunks, (chunk) => Buffer.from(chunk)));
 }
@@ -16,20 +16,22 @@ test('the header describes 16-bit mono PCM at 8 kHz', () => {
 });
 
 test('the file is as long as the track', async () => {
-  expect(await render([])).toHaveLength(44 + 60 * BYTES_PER_SECOND);
+  expect(await renderCues([])).toHaveLength(44 + 60 * BYTES_PER_SECOND);
 });
 
 test('a sound that spans two chunks is written whole', async () => {
   const { level } = await readBundledSounds();
   const offset = CHUNK_BYTES - 1000;
 
-  const wav = await render([{ sound: 'level', timeS: offset / BYTES_PER_SECOND - COUNTDOWN_S }]);
+  const wav = await renderCues([
+    { sound: 'level', timeS: offset / BYTES_PER_SECOND - COUNTDOWN_S },
+  ]);
 
   expect(wav.subarray(44 + offset, 44 + offset + level.length).equals(level)).toBe(true);
 });
 
 test('a sound does not reappear in the next chunk', async () => {
-  const wav = await render([{ sound: 'level', timeS: 0 }]);
+  const wav = await renderCues([{ sound: 'level', timeS: 0 }]);
 
   expect(wav.subarray(44 + CHUNK_BYTES).some((byte) => byte !== 0)).toBe(false);
 });

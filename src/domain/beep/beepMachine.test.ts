@@ -5,7 +5,12 @@ import { createRisingSchedule } from './schedule';
 const schedule = createRisingSchedule(getProtocol('msft-20m-8-0'));
 
 /** Reports that the player is at `positionS` when the clock expects `expectedS`. */
-function report(state: BeepState, expectedS: number, positionS = expectedS, isPlaying = true) {
+function reportPosition(
+  state: BeepState,
+  expectedS: number,
+  positionS = expectedS,
+  isPlaying = true,
+) {
   const timeMs = (expectedS + 5) * 1000;
   return reduceBeepState(state, { type: 'playerStatus', timeMs, positionS, isPlaying });
 }
@@ -15,7 +20,7 @@ function requestPlay(isTest: boolean): BeepState {
 }
 
 function playUntil(positionS: number, isTest = true): BeepState {
-  return report(report(requestPlay(isTest), -4.9), positionS);
+  return reportPosition(reportPosition(requestPlay(isTest), -4.9), positionS);
 }
 
 describe('starting', () => {
@@ -24,45 +29,53 @@ describe('starting', () => {
   });
 
   test('start latency does not count as drift', () => {
-    const started = report(requestPlay(true), -3, -4.9);
+    const started = reportPosition(requestPlay(true), -3, -4.9);
 
-    expect(report(started, 101.9, 100)).toMatchObject({ status: 'playing', playedS: 100 });
+    expect(reportPosition(started, 101.9, 100)).toMatchObject({ status: 'playing', playedS: 100 });
   });
 
   test('a player that has not started after 3 s interrupts the session', () => {
-    expect(report(requestPlay(true), -1.9, -5, false).status).toBe('interrupted');
+    expect(reportPosition(requestPlay(true), -1.9, -5, false).status).toBe('interrupted');
   });
 });
 
 describe('a test', () => {
   test('goes on after JavaScript was suspended while the audio played', () => {
-    expect(report(playUntil(100), 160)).toMatchObject({ status: 'playing', playedS: 160 });
+    expect(reportPosition(playUntil(100), 160)).toMatchObject({ status: 'playing', playedS: 160 });
   });
 
   test('is interrupted where the audio stopped', () => {
-    const state = report(playUntil(100), 160, 120, false);
+    const state = reportPosition(playUntil(100), 160, 120, false);
 
     expect(state).toMatchObject({ status: 'interrupted', playedS: 120 });
   });
 
   test('is interrupted as soon as the player reports a pause', () => {
-    expect(report(playUntil(100), 100.1, 100.1, false).status).toBe('interrupted');
+    expect(reportPosition(playUntil(100), 100.1, 100.1, false).status).toBe('interrupted');
   });
 
   test('is interrupted at the last confirmed position when the audio had a gap', () => {
-    expect(report(playUntil(100), 160, 140)).toMatchObject({ status: 'interrupted', playedS: 100 });
+    expect(reportPosition(playUntil(100), 160, 140)).toMatchObject({
+      status: 'interrupted',
+      playedS: 100,
+    });
   });
 
   test('gains nothing from a player that skipped ahead', () => {
-    expect(report(playUntil(100), 101, 400)).toMatchObject({ status: 'interrupted', playedS: 100 });
+    expect(reportPosition(playUntil(100), 101, 400)).toMatchObject({
+      status: 'interrupted',
+      playedS: 100,
+    });
   });
 
   test('tolerates a difference of less than 1 s', () => {
-    expect(report(playUntil(100), 110, 109.1).status).toBe('playing');
+    expect(reportPosition(playUntil(100), 110, 109.1).status).toBe('playing');
   });
 
   test('is interrupted when small gaps add up to more than 1 s', () => {
-    expect(report(report(playUntil(100), 110, 109.4), 120, 118.8).status).toBe('interrupted');
+    expect(reportPosition(reportPosition(playUntil(100), 110, 109.4), 120, 118.8).status).toBe(
+      'interrupted',
+    );
   });
 
   test('cannot be paused', () => {
@@ -82,17 +95,17 @@ describe('a test', () => {
   });
 
   test('ignores a player that resumes by itself after an interruption', () => {
-    const interrupted = report(playUntil(100), 100, 100, false);
+    const interrupted = reportPosition(playUntil(100), 100, 100, false);
 
-    expect(report(interrupted, 100.5)).toBe(interrupted);
+    expect(reportPosition(interrupted, 100.5)).toBe(interrupted);
   });
 
   test('lets its last beep sound before it finishes', () => {
-    expect(report(playUntil(1321), 1321.5).status).toBe('playing');
+    expect(reportPosition(playUntil(1321), 1321.5).status).toBe('playing');
   });
 
   test('finishes when the track ended while JavaScript was suspended', () => {
-    const state = report(playUntil(1300), 1400, 1322.65, false);
+    const state = reportPosition(playUntil(1300), 1400, 1322.65, false);
 
     expect(state).toMatchObject({ status: 'finished', playedS: schedule.durationS });
   });
@@ -105,11 +118,13 @@ describe('practice', () => {
   }
 
   test('tolerates small gaps that add up', () => {
-    expect(report(report(playUntil(100, false), 110, 109.4), 120, 118.8).status).toBe('playing');
+    expect(
+      reportPosition(reportPosition(playUntil(100, false), 110, 109.4), 120, 118.8).status,
+    ).toBe('playing');
   });
 
   test('is interrupted when the player stands still for more than 1 s', () => {
-    expect(report(playUntil(100, false), 101.1, 100).status).toBe('interrupted');
+    expect(reportPosition(playUntil(100, false), 101.1, 100).status).toBe('interrupted');
   });
 
   test('resumes 3 s before the beep that began the unfinished shuttle', () => {

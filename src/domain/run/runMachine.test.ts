@@ -33,7 +33,7 @@ function getTimeMs(event: RunEvent): number {
   return event.type === 'fix' ? event.fix.timestampMs : event.timeMs;
 }
 
-function replay(
+function replayEvents(
   initialState: RunState,
   fixes: Fix[],
   otherEvents: RunEvent[] = [],
@@ -50,7 +50,7 @@ function replay(
 }
 
 function recordRun(fixes: Fix[], workout = OPEN, otherEvents: RunEvent[] = []): RunResult {
-  const { state } = replay(startRun(workout, 0), fixes, otherEvents);
+  const { state } = replayEvents(startRun(workout, 0), fixes, otherEvents);
   return getRunResult(state, fixes.at(-1)?.timestampMs ?? 0);
 }
 
@@ -68,27 +68,27 @@ describe('pause', () => {
   });
 
   it('counts a fix from before the pause that arrives after it', () => {
-    const { state } = replay(
+    const { state } = replayEvents(
       startRun(OPEN, 0),
       fixes.slice(0, 96),
       createPause(100, 160).slice(0, 1),
     );
-    const lateState = replay(state, fixes.slice(96, 110)).state;
+    const lateState = replayEvents(state, fixes.slice(96, 110)).state;
     expect(getRunResult(lateState, 110_000).distanceM).toBe(320);
   });
 });
 
 describe('start', () => {
   it('excludes movement during the countdown', () => {
-    const { state } = replay(startRun(OPEN, 5000), createStraightTrack([105, 3]));
+    const { state } = replayEvents(startRun(OPEN, 5000), createStraightTrack([105, 3]));
     expect(getRunResult(state, 105_000)).toMatchObject({ distanceM: 300, durationS: 100 });
   });
 
   it('continues a restored run without the time or distance in between', () => {
     const fixes = createStraightTrack([500, 3]);
-    const { state } = replay(startRun(OPEN, 0), fixes.slice(0, 101));
+    const { state } = replayEvents(startRun(OPEN, 0), fixes.slice(0, 101));
     const restored = restoreRun(OPEN, getRunProgress(state, 100_000), 390_000);
-    const resumed = replay(restored, fixes.slice(390), [{ type: 'resume', timeMs: 400_000 }]);
+    const resumed = replayEvents(restored, fixes.slice(390), [{ type: 'resume', timeMs: 400_000 }]);
     expect(getRunResult(resumed.state, 500_000)).toMatchObject({ distanceM: 600, durationS: 200 });
   });
 });
@@ -99,7 +99,7 @@ describe('current pace', () => {
 
   function getMaxPaceErrorS(startS: number, endS: number, expectedPaceS: number): number {
     const errorsS = fixes.slice(startS, endS + 1).map(({ timestampMs }) => {
-      const { state } = replay(startRun(OPEN, 0), fixes.slice(0, timestampMs / 1000 + 1));
+      const { state } = replayEvents(startRun(OPEN, 0), fixes.slice(0, timestampMs / 1000 + 1));
       const paceS = calculatePaceS(getCurrentSpeedKmh(state, timestampMs) ?? 0, 'metric');
       return Math.abs(paceS - expectedPaceS);
     });
@@ -116,12 +116,12 @@ describe('current pace', () => {
 
   it('does not carry the recovery pace into a work phase', () => {
     const track = createStraightTrack([60, 4], [60, 2], [5, 4]);
-    const { state } = replay(startRun(createIntervals(60, 60, 2), 0), track);
+    const { state } = replayEvents(startRun(createIntervals(60, 60, 2), 0), track);
     expect(getCurrentSpeedKmh(state, 125_000)).toBeCloseTo(14.4, 1);
   });
 
   it('is unknown once the signal is lost', () => {
-    const { state } = replay(startRun(OPEN, 0), createStraightTrack([60, 3]));
+    const { state } = replayEvents(startRun(OPEN, 0), createStraightTrack([60, 3]));
     expect(getCurrentSpeedKmh(state, 71_000)).toBeNull();
   });
 });
@@ -180,7 +180,7 @@ describe('best sustained speed', () => {
   });
 
   it('exists for a run stopped at 6:00, just after its last fix', () => {
-    const { state } = replay(startRun(OPEN, 0), createStraightTrack([359, 3]));
+    const { state } = replayEvents(startRun(OPEN, 0), createStraightTrack([359, 3]));
     expect(getRunResult(state, 360_000).eligible).toBe(true);
   });
 
@@ -246,7 +246,7 @@ describe('GPS quality', () => {
   );
 
   it('is none, with no distance, when no second fix confirms the first', () => {
-    const { state } = replay(startRun(OPEN, 0), fixes.slice(1, 2));
+    const { state } = replayEvents(startRun(OPEN, 0), fixes.slice(1, 2));
     expect(getRunResult(state, 600_000)).toMatchObject({
       durationS: 600,
       distanceM: null,
@@ -258,7 +258,10 @@ describe('GPS quality', () => {
 
 describe('track', () => {
   it('has one point per 5 s of active time, across a gap too', () => {
-    const { track } = replay(startRun(OPEN, 0), removeFixes(createStraightTrack([27, 3]), 8, 22));
+    const { track } = replayEvents(
+      startRun(OPEN, 0),
+      removeFixes(createStraightTrack([27, 3]), 8, 22),
+    );
     expect(track.map(([activeS, distanceM]) => [activeS, Math.round(distanceM)])).toEqual([
       [5, 15],
       [10, 30],
@@ -270,7 +273,8 @@ describe('track', () => {
 
   it('stays out of the state, whose size does not grow with the run', () => {
     const getStateSize = (durationS: number): number =>
-      JSON.stringify(replay(startRun(OPEN, 0), createStraightTrack([durationS, 3])).state).length;
+      JSON.stringify(replayEvents(startRun(OPEN, 0), createStraightTrack([durationS, 3])).state)
+        .length;
     expect(getStateSize(3600)).toBeLessThan(1.2 * getStateSize(600));
   });
 });

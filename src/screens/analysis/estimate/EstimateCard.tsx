@@ -19,8 +19,12 @@ export function EstimateCard(): ReactElement {
   const navigation = useNavigation<AnalysisNavigation>();
   const { result, hasError, recomputeEstimates } = useAppStore('estimate', (state) => state);
   if (!result) {
-    const retry = (): void => void recomputeEstimates();
-    return <QueryFallback query={hasError ? { status: 'error', retry } : { status: 'loading' }} />;
+    const retryEstimate = (): void => void recomputeEstimates();
+    return (
+      <QueryFallback
+        query={hasError ? { status: 'error', retry: retryEstimate } : { status: 'loading' }}
+      />
+    );
   }
   return (
     <Card style={[styles.card, { borderColor: colors.estimate }]}>
